@@ -1,0 +1,6 @@
+import type * as english from "../en/geofence";
+import type { LithuanianCatalog } from "../types";
+
+export const texts: LithuanianCatalog<typeof english.texts> = {};
+
+export const errors: LithuanianCatalog<typeof english.errors> = {};
