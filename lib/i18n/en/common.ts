@@ -30,6 +30,7 @@ export const texts = {
   notSet: "Not set",
   you: "You",
   reason: "Reason",
+  date: "Date",
   today: "Today",
   yesterday: "Yesterday",
   tomorrow: "Tomorrow",

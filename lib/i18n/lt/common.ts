@@ -33,6 +33,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   notSet: "Nenustatyta",
   you: "Jūs",
   reason: "Priežastis",
+  date: "Data",
   today: "Šiandien",
   yesterday: "Vakar",
   tomorrow: "Rytoj",

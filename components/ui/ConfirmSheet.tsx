@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSheetSubmission } from "@/hooks/use-sheet-submission";
+
+import { Banner } from "./Banner";
+import { Button } from "./Button";
+import { Sheet } from "./Sheet";
+import { Text } from "./Text";
+
+export type ConfirmSheetProps = {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  confirmDisabled?: boolean;
+  /** Awaited. The sheet closes when it resolves, and shows the error when it rejects. */
+  onConfirm?: () => unknown;
+  /** Runs after a successful confirmation, once the sheet is gone. Navigate here. */
+  onDone?: () => void;
+  children?: ReactNode;
+};
+
+export function ConfirmSheet({
+  visible,
+  onClose,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  destructive,
+  confirmDisabled,
+  onConfirm,
+  onDone,
+  children,
+}: ConfirmSheetProps) {
+  const { t } = useTranslation();
+  const { submit, isSubmitting, errorText, sheetProps } = useSheetSubmission(onClose, onDone);
+  return (
+    <Sheet
+      {...sheetProps}
+      visible={visible}
+      title={title}
+      footer={
+        <>
+          {errorText && <Banner tone="danger" message={errorText} />}
+          <Button
+            label={confirmLabel}
+            variant={destructive ? "danger" : "primary"}
+            loading={isSubmitting}
+            disabled={confirmDisabled}
+            onPress={() => void submit(onConfirm)}
+          />
+          <Button
+            label={cancelLabel ?? t("common.cancel")}
+            variant="secondary"
+            onPress={sheetProps.onClose}
+          />
+        </>
+      }
+    >
+      {message ? <Text tone="secondary">{message}</Text> : null}
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { opacity, sizes, spacing, typography } from "@/lib/theme";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+type TabHeaderProps = {
+  title: string;
+  locationName: string;
+  /** Without it the location is a plain label. */
+  onLocationPress?: () => void;
+  right?: ReactNode;
+};
+
+export function TabHeader({ title, locationName, onLocationPress, right }: TabHeaderProps) {
+  const { t } = useTranslation();
+  const location = (
+    <>
+      <Icon name="map-pin" size={12} tone="brand" />
+      <Text variant="overline" tone="brand" numberOfLines={1} style={styles.locationName}>
+        {locationName}
+      </Text>
+    </>
+  );
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        {onLocationPress ? (
+          <Pressable
+            role="button"
+            aria-label={t("common.switchLocation", { name: locationName })}
+            onPress={() => onLocationPress()}
+            style={({ pressed }) => [
+              styles.location,
+              styles.locationButton,
+              pressed && styles.pressed,
+            ]}
+          >
+            {location}
+            <Icon name="chevron-down" size={14} tone="brand" />
+          </Pressable>
+        ) : (
+          <View style={styles.location}>{location}</View>
+        )}
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+      </View>
+      <View style={styles.actions}>{right}</View>
+    </View>
+  );
+}
+
+const TARGET_EXTENSION = sizes.touchTarget - typography.overline.lineHeight;
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  titles: { flex: 1, alignItems: "flex-start" },
+  location: { flexDirection: "row", alignItems: "center", gap: spacing.xs, maxWidth: "100%" },
+  // The touch target reaches down over the title.
+  locationButton: { paddingBottom: TARGET_EXTENSION, marginBottom: -TARGET_EXTENSION, zIndex: 1 },
+  locationName: { flexShrink: 1 },
+  actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  pressed: { opacity: opacity.pressed },
+});

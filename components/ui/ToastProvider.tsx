@@ -1,0 +1,113 @@
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useId,
+  useMemo,
+  useState,
+} from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { playHaptic } from "@/lib/haptics";
+import { spacing } from "@/lib/theme";
+
+import { Toast, type ToastProps } from "./Toast";
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+/** The height of a tab bar, or of a footer with a hint. */
+const BOTTOM_CLEARANCE = 112;
+
+type ShowToast = (message: string, options?: Pick<ToastProps, "action">) => void;
+type ToastApi = Record<ToastProps["kind"], ShowToast>;
+type OutletState = {
+  toast: ToastProps | null;
+  /** The outlet in the topmost modal, which shows the toast in place of the root. */
+  activeOutletId: string | undefined;
+  setOutletIds: (update: (outletIds: string[]) => string[]) => void;
+};
+
+const ToastApiContext = createContext<ToastApi | null>(null);
+const OutletContext = createContext<OutletState | null>(null);
+
+export function useToast(): ToastApi {
+  const api = useContext(ToastApiContext);
+  if (!api) throw new Error("useToast must be called inside ToastProvider.");
+  return api;
+}
+
+/** Shows one toast at a time; a new one replaces it. */
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const [toast, setToast] = useState<ToastProps | null>(null);
+  const [outletIds, setOutletIds] = useState<string[]>([]);
+  const activeOutletId = outletIds.at(-1);
+
+  const api = useMemo(() => {
+    const createShow =
+      (kind: ToastProps["kind"]): ShowToast =>
+      (message, { action } = {}) => {
+        if (kind !== "info") playHaptic(kind);
+        AccessibilityInfo.announceForAccessibility(message);
+        const onPress = () => {
+          setToast(null);
+          action?.onPress();
+        };
+        setToast({ kind, message, action: action && { label: action.label, onPress } });
+      };
+    return { success: createShow("success"), error: createShow("error"), info: createShow("info") };
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const durationMs =
+      toast.action || toast.kind === "error" ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastApiContext value={api}>
+      <OutletContext value={{ toast, activeOutletId, setOutletIds }}>{children}</OutletContext>
+      {toast && activeOutletId === undefined && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.outlet, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+        >
+          <Toast key={toast.message} {...toast} />
+        </KeyboardStickyView>
+      )}
+    </ToastApiContext>
+  );
+}
+
+/** Belongs last inside a `Modal`, which would otherwise cover the toast. */
+export function ToastOutlet() {
+  const insets = useSafeAreaInsets();
+  const outletId = useId();
+  const { toast, activeOutletId, setOutletIds } = useContext(OutletContext) ?? {};
+
+  useEffect(() => {
+    setOutletIds?.((outletIds) => [...outletIds, outletId]);
+    return () => setOutletIds?.((outletIds) => outletIds.filter((id) => id !== outletId));
+  }, [outletId, setOutletIds]);
+
+  if (!toast || activeOutletId !== outletId) return null;
+  return (
+    <View style={[styles.outlet, { top: insets.top + spacing.sm }]}>
+      <Toast key={toast.message} {...toast} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlet: {
+    position: "absolute",
+    left: spacing.gutter,
+    right: spacing.gutter,
+    pointerEvents: "box-none",
+  },
+});
