@@ -1,0 +1,41 @@
+"""Sliding-window rate limits, kept in the database so that they hold across processes."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from crewmark.auth.models import RateLimitAttempt
+from crewmark.context import TransactionContext
+from crewmark.errors import RateLimitError
+from crewmark.orm import generate_id
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_attempts: int
+    window: timedelta
+
+    def check(self, context: TransactionContext, subject: str) -> None:
+        """Raise RateLimitError if `subject` has no attempt left."""
+        blocking_expiry = context.session.scalar(
+            select(RateLimitAttempt.expires_at)
+            .where(
+                RateLimitAttempt.key == f"{self.name}:{subject}",
+                RateLimitAttempt.expires_at > context.now,
+            )
+            .order_by(RateLimitAttempt.expires_at.desc())
+            .offset(self.max_attempts - 1)
+            .limit(1)
+        )
+        if blocking_expiry:
+            raise RateLimitError(blocking_expiry - context.now)
+
+    def record(self, context: TransactionContext, subject: str) -> str:
+        """Count an attempt and return its id. An error raised afterwards rolls the count back."""
+        attempt = RateLimitAttempt(
+            id=generate_id(), key=f"{self.name}:{subject}", expires_at=context.now + self.window
+        )
+        context.session.add(attempt)
+        return attempt.id

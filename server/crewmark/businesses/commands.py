@@ -1,0 +1,5 @@
+"""Operator commands for businesses and accounts."""
+
+import typer
+
+commands = typer.Typer()

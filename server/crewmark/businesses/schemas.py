@@ -1,0 +1,76 @@
+from functools import cache
+from typing import Annotated, Self
+from zoneinfo import available_timezones
+
+from pydantic import AfterValidator, Field, model_validator
+
+from crewmark.businesses.models import Module, Plan
+from crewmark.schemas import ApiModel, Id, LanguageCode, Name, Text
+
+
+@cache
+def get_timezone_names() -> set[str]:
+    # Some systems list these two files, which are not IANA zones and which phones reject.
+    return available_timezones() - {"localtime", "Factory"}
+
+
+def validate_timezone(timezone: str) -> str:
+    if timezone not in get_timezone_names():
+        raise ValueError("not an IANA time zone name")
+    return timezone
+
+
+Timezone = Annotated[Text, AfterValidator(validate_timezone)]
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
+
+
+class LocationResponse(ApiModel):
+    id: str
+    business_id: str
+    name: str
+    lat: float | None
+    lng: float | None
+    radius_m: int
+    timezone: str
+    day_start_hour: int
+    language: str
+    translate_to: list[str]
+
+
+class LocationUpdate(ApiModel):
+    name: Name | None = None
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    radius_m: Annotated[int, Field(ge=25, le=1000)] | None = None
+    timezone: Timezone | None = None
+    day_start_hour: Annotated[int, Field(ge=0, le=23)] | None = None
+    language: LanguageCode | None = None
+    translate_to: Annotated[list[LanguageCode], Field(max_length=20)] | None = None
+
+    @model_validator(mode="after")
+    def validate_pin(self) -> Self:
+        if (self.lat is None) != (self.lng is None):
+            raise ValueError("lat and lng must be given together")
+        return self
+
+
+class BusinessSummary(ApiModel):
+    id: str
+    name: str
+    owner_id: str
+    plan: Plan
+    staff_limit: int
+    enabled_modules: list[Module]
+
+
+class BusinessResponse(BusinessSummary):
+    locations: list[LocationResponse] = Field(default_factory=list)
+
+
+class BusinessCreate(ApiModel):
+    id: Id
+    name: Name
+    location_name: Name
+    timezone: Timezone
+    language: LanguageCode

@@ -1,0 +1,5 @@
+from crewmark.transactions import SystemRunner
+
+
+async def delete_unattached_media(runner: SystemRunner) -> None:
+    pass

@@ -1,0 +1,37 @@
+from enum import StrEnum
+
+from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from crewmark.orm import ClientRecord, LocationId
+
+
+class Role(StrEnum):
+    OWNER = "owner"
+    MANAGER = "manager"
+    STAFF = "staff"
+
+
+class MemberKind(StrEnum):
+    PERSON = "person"
+    ROBOT = "robot"
+    EQUIPMENT = "equipment"
+
+
+class Membership(ClientRecord):
+    """An owner has one at every location. Rows are never deleted: work records point at them."""
+
+    __tablename__ = "memberships"
+    __table_args__ = (UniqueConstraint("user_id", "location_id"),)
+
+    # Null for a robot, equipment and a deleted account.
+    user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    location_id: Mapped[LocationId] = mapped_column(index=True)
+    kind: Mapped[MemberKind]
+    display_name: Mapped[str]
+    role: Mapped[Role]
+    role_tags: Mapped[list[str]] = mapped_column(default=list)
+    active: Mapped[bool] = mapped_column(default=True)
+    # Equipment with both limits is a unit of the temperature log.
+    min_c: Mapped[float | None]
+    max_c: Mapped[float | None]

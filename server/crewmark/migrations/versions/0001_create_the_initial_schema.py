@@ -1,0 +1,485 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "rate_limit_attempts",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_attempts")),
+    )
+    with op.batch_alter_table("rate_limit_attempts", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_rate_limit_attempts_key_expires_at"), ["key", "expires_at"], unique=False
+        )
+
+    op.create_table(
+        "sign_in_challenges",
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("email", name=op.f("pk_sign_in_challenges")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("auth_id", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("locale", sa.Text(), nullable=False),
+        sa.Column("muted_notification_kinds", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    with op.batch_alter_table("auth_sessions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_auth_sessions_expires_at"), ["expires_at"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_auth_sessions_user_id"), ["user_id"], unique=False)
+
+    op.create_table(
+        "businesses",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Text(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum("free", "paid", name="plan", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("staff_limit", sa.Integer(), nullable=False),
+        sa.Column("enabled_modules", sa.JSON(), nullable=False),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_businesses_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
+    )
+    op.create_table(
+        "devices",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("session_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_devices_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_devices")),
+        sa.UniqueConstraint("session_id", name=op.f("uq_devices_session_id")),
+    )
+    op.create_table(
+        "locations",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("business_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("radius_m", sa.Integer(), nullable=False),
+        sa.Column("timezone", sa.Text(), nullable=False),
+        sa.Column("day_start_hour", sa.Integer(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("translate_to", sa.JSON(), nullable=False),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_locations_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_locations")),
+    )
+    with op.batch_alter_table("locations", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_locations_business_id"), ["business_id"], unique=False)
+
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=True),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "person", "robot", "equipment", name="memberkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "manager", "staff", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("role_tags", sa.JSON(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("min_c", sa.Double(), nullable=True),
+        sa.Column("max_c", sa.Double(), nullable=True),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_memberships_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_memberships_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+        sa.UniqueConstraint(
+            "user_id", "location_id", name=op.f("uq_memberships_user_id_location_id")
+        ),
+    )
+    with op.batch_alter_table("memberships", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_memberships_location_id"), ["location_id"], unique=False
+        )
+
+    op.create_table(
+        "procedures",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body_markdown", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "text", "voice", "document", name="proceduresource", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum("draft", "published", name="procedurestatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("updated_by", sa.Text(), nullable=False),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_procedures_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by"],
+            ["memberships.id"],
+            name=op.f("fk_procedures_updated_by"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_procedures")),
+    )
+    with op.batch_alter_table("procedures", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_procedures_location_id"), ["location_id"], unique=False
+        )
+
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("membership_id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("business_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=True),
+        sa.Column("business_day", sa.Date(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open", "closed", "autoClosed", name="shiftstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("clock_in_at", sa.DateTime(), nullable=False),
+        sa.Column("clock_in_lat", sa.Double(), nullable=True),
+        sa.Column("clock_in_lng", sa.Double(), nullable=True),
+        sa.Column("clock_in_accuracy_m", sa.Double(), nullable=True),
+        sa.Column("clock_out_at", sa.DateTime(), nullable=True),
+        sa.Column("clock_out_lat", sa.Double(), nullable=True),
+        sa.Column("clock_out_lng", sa.Double(), nullable=True),
+        sa.Column("manual", sa.Boolean(), nullable=False),
+        sa.Column("corrected", sa.Boolean(), nullable=False),
+        sa.Column("voided", sa.Boolean(), nullable=False),
+        sa.Column("needs_review", sa.Boolean(), nullable=False),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_shifts_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_shifts_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    with op.batch_alter_table("shifts", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_shifts_location_id_business_day"),
+            ["location_id", "business_day"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_shifts_location_id_status"), ["location_id", "status"], unique=False
+        )
+        batch_op.create_index(
+            "uq_shifts_open",
+            ["business_id", "user_id"],
+            unique=True,
+            sqlite_where=sa.text("status = 'open'"),
+            postgresql_where=sa.text("status = 'open'"),
+        )
+
+    op.create_table(
+        "task_templates",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("due_time", sa.Time(), nullable=False),
+        sa.Column(
+            "recurrence_type",
+            sa.Enum(
+                "none",
+                "daily",
+                "weekly",
+                "monthly",
+                name="recurrencetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.Text(), nullable=True),
+        sa.Column("assignee_role_tag", sa.Text(), nullable=True),
+        sa.Column("assignee_role_key", sa.Text(), nullable=True),
+        sa.Column("photo_required", sa.Boolean(), nullable=False),
+        sa.Column(
+            "check_kind",
+            sa.Enum("cleaning", "safety", name="checkkind", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("creator_id", sa.Text(), nullable=False),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["memberships.id"],
+            name=op.f("fk_task_templates_assignee_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"],
+            ["memberships.id"],
+            name=op.f("fk_task_templates_creator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_task_templates_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_templates")),
+    )
+    op.create_table(
+        "procedure_versions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("procedure_id", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body_markdown", sa.Text(), nullable=False),
+        sa.Column("source_revision", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(), nullable=False),
+        sa.Column("updated_by", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["procedure_id"],
+            ["procedures.id"],
+            name=op.f("fk_procedure_versions_procedure_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["updated_by"],
+            ["memberships.id"],
+            name=op.f("fk_procedure_versions_updated_by"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_procedure_versions")),
+        sa.UniqueConstraint(
+            "procedure_id", "language", name=op.f("uq_procedure_versions_procedure_id_language")
+        ),
+    )
+    op.create_table(
+        "task_instances",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("template_id", sa.Text(), nullable=False),
+        sa.Column("business_day", sa.Date(), nullable=False),
+        sa.Column("due_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "open",
+                "done",
+                "overdue",
+                "skipped",
+                name="taskstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("completed_by", sa.Text(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(), nullable=True),
+        sa.Column("photo_path", sa.Text(), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.Text(), nullable=True),
+        sa.Column("assignee_role_tag", sa.Text(), nullable=True),
+        sa.Column("assignee_role_key", sa.Text(), nullable=True),
+        sa.Column("photo_required", sa.Boolean(), nullable=False),
+        sa.Column(
+            "check_kind",
+            sa.Enum("cleaning", "safety", name="checkkind", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("creator_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["memberships.id"],
+            name=op.f("fk_task_instances_assignee_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["completed_by"],
+            ["memberships.id"],
+            name=op.f("fk_task_instances_completed_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"],
+            ["memberships.id"],
+            name=op.f("fk_task_instances_creator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_task_instances_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["template_id"],
+            ["task_templates.id"],
+            name=op.f("fk_task_instances_template_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_instances")),
+        sa.UniqueConstraint(
+            "template_id", "business_day", name=op.f("uq_task_instances_template_id_business_day")
+        ),
+    )
+    with op.batch_alter_table("task_instances", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_task_instances_location_id_business_day"),
+            ["location_id", "business_day"],
+            unique=False,
+        )
+
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "comment",
+                "mention",
+                "reply",
+                "taskAssigned",
+                "taskReopened",
+                "shiftAutoClosed",
+                "shiftChanged",
+                "temperatureFailed",
+                "questionEscalated",
+                "questionReplied",
+                "translationRequested",
+                "translationPublished",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_name", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("task_id", sa.Text(), nullable=True),
+        sa.Column("target_id", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("read_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_notifications_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["task_instances.id"],
+            name=op.f("fk_notifications_task_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    with op.batch_alter_table("notifications", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_notifications_target_id"), ["target_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_notifications_task_id"), ["task_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_notifications_user_id_created_at"),
+            ["user_id", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_notifications_user_id_read_at"), ["user_id", "read_at"], unique=False
+        )

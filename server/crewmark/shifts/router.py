@@ -1,0 +1,5 @@
+from fastapi import APIRouter
+
+import crewmark.shifts.models  # noqa: F401
+
+router = APIRouter(tags=["shifts"])
