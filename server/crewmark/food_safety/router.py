@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
-router = APIRouter(tags=["food_safety"])
+from crewmark.food_safety import models  # noqa: F401
+
+router = APIRouter(tags=["food safety"])

@@ -317,6 +317,62 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_task_templates")),
     )
     op.create_table(
+        "temp_logs",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("equipment_id", sa.Text(), nullable=False),
+        sa.Column("business_day", sa.Date(), nullable=False),
+        sa.Column("value_c", sa.Double(), nullable=False),
+        sa.Column("min_c", sa.Double(), nullable=False),
+        sa.Column("max_c", sa.Double(), nullable=False),
+        sa.Column("passed", sa.Boolean(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("logged_by", sa.Text(), nullable=False),
+        sa.Column("logged_at", sa.DateTime(), nullable=False),
+        sa.Column("mistake_reason", sa.Text(), nullable=True),
+        sa.Column("mistake_marked_by", sa.Text(), nullable=True),
+        sa.Column("mistake_marked_at", sa.DateTime(), nullable=True),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["equipment_id"],
+            ["memberships.id"],
+            name=op.f("fk_temp_logs_equipment_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_temp_logs_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["logged_by"],
+            ["memberships.id"],
+            name=op.f("fk_temp_logs_logged_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["mistake_marked_by"],
+            ["memberships.id"],
+            name=op.f("fk_temp_logs_mistake_marked_by"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_temp_logs")),
+    )
+    with op.batch_alter_table("temp_logs", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_temp_logs_equipment_id_logged_at"),
+            ["equipment_id", "logged_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_temp_logs_location_id_business_day"),
+            ["location_id", "business_day"],
+            unique=False,
+        )
+
+    op.create_table(
         "procedure_versions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("procedure_id", sa.Text(), nullable=False),
@@ -420,6 +476,52 @@ def upgrade() -> None:
             batch_op.f("ix_task_instances_location_id_business_day"),
             ["location_id", "business_day"],
             unique=False,
+        )
+
+    op.create_table(
+        "check_logs",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("cleaning", "safety", name="checkkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("task_instance_id", sa.Text(), nullable=False),
+        sa.Column("signed_by", sa.Text(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(), nullable=False),
+        sa.Column("received_at", sa.DateTime(), nullable=False),
+        sa.Column("revoked_by", sa.Text(), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_check_logs_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["revoked_by"],
+            ["memberships.id"],
+            name=op.f("fk_check_logs_revoked_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["signed_by"],
+            ["memberships.id"],
+            name=op.f("fk_check_logs_signed_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_instance_id"],
+            ["task_instances.id"],
+            name=op.f("fk_check_logs_task_instance_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_logs")),
+    )
+    with op.batch_alter_table("check_logs", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_check_logs_task_instance_id"), ["task_instance_id"], unique=False
         )
 
     op.create_table(
