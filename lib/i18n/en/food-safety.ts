@@ -1,3 +1,6 @@
-export const texts = {};
+export const texts = {
+  limits: "{{min}} to {{max}} °C",
+  belowZero: "{{label}}: below zero",
+};
 
 export const errors = {};
