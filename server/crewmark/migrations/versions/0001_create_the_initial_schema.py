@@ -161,6 +161,38 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "media",
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "photo", "recording", "document", name="mediakind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=True),
+        sa.Column("uploader_id", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_media_location_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["memberships.id"],
+            name=op.f("fk_media_uploader_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("path", name=op.f("pk_media")),
+    )
+    with op.batch_alter_table("media", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_media_expires_at"), ["expires_at"], unique=False)
+        batch_op.create_index(batch_op.f("ix_media_location_id"), ["location_id"], unique=False)
+
+    op.create_table(
         "procedures",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("location_id", sa.Text(), nullable=False),
@@ -525,6 +557,89 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "comment_threads",
+        sa.Column("task_id", sa.Text(), nullable=False),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["task_instances.id"],
+            name=op.f("fk_comment_threads_task_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("task_id", name=op.f("pk_comment_threads")),
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("task_id", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Text(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("mentioned_membership_ids", sa.JSON(), nullable=False),
+        sa.Column("mentioned_role_tags", sa.JSON(), nullable=False),
+        sa.Column("mentions_managers", sa.Boolean(), nullable=False),
+        sa.Column("reply_to_id", sa.Text(), nullable=True),
+        sa.Column("photo_paths", sa.JSON(), nullable=False),
+        sa.Column("pin_to_next_instance", sa.Boolean(), nullable=False),
+        sa.Column("reactions", sa.JSON(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(), nullable=False),
+        sa.Column("edited_at", sa.DateTime(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(), nullable=True),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["memberships.id"],
+            name=op.f("fk_comments_author_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reply_to_id"],
+            ["comments.id"],
+            name=op.f("fk_comments_reply_to_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"], ["task_instances.id"], name=op.f("fk_comments_task_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint("task_id", "sequence", name=op.f("uq_comments_task_id_sequence")),
+    )
+    with op.batch_alter_table("comments", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_comments_reply_to_id"), ["reply_to_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_comments_task_id_pin_to_next_instance_sequence"),
+            ["task_id", "pin_to_next_instance", "sequence"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_comments_task_id_revision"), ["task_id", "revision"], unique=False
+        )
+
+    op.create_table(
+        "media_attachments",
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Text(), nullable=False),
+        sa.Column("task_id", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["path"], ["media.path"], name=op.f("fk_media_attachments_path"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["task_instances.id"],
+            name=op.f("fk_media_attachments_task_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("path", "record_id", name=op.f("pk_media_attachments")),
+    )
+    with op.batch_alter_table("media_attachments", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_media_attachments_record_id"), ["record_id"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_media_attachments_task_id"), ["task_id"], unique=False)
+
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=False),
@@ -585,3 +700,25 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_notifications_user_id_read_at"), ["user_id", "read_at"], unique=False
         )
+
+    op.create_table(
+        "thread_participants",
+        sa.Column("task_id", sa.Text(), nullable=False),
+        sa.Column("membership_id", sa.Text(), nullable=False),
+        sa.Column("read_sequence", sa.Integer(), nullable=False),
+        sa.Column("has_commented", sa.Boolean(), nullable=False),
+        sa.Column("is_muted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["membership_id"],
+            ["memberships.id"],
+            name=op.f("fk_thread_participants_membership_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["task_instances.id"],
+            name=op.f("fk_thread_participants_task_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("task_id", "membership_id", name=op.f("pk_thread_participants")),
+    )
