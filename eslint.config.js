@@ -54,8 +54,8 @@ module.exports = defineConfig([
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
-    // A Playwright fixture's `use` callback is not React's.
+    // A Playwright fixture's `use` callback is not React's, and its first parameter must be a pattern.
     files: ["tests/browser/**"],
-    rules: { "react-hooks/rules-of-hooks": "off" },
+    rules: { "react-hooks/rules-of-hooks": "off", "no-empty-pattern": "off" },
   },
 ]);

@@ -15,6 +15,7 @@ export function getChromiumLaunchOptions() {
     executablePath,
     args: [
       "--disable-background-networking",
+      "--disable-quic",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
     ],
   };
