@@ -7,6 +7,7 @@ from crewmark.business_day import BusinessCalendar
 from crewmark.orm import ClientRecord
 
 FREE_STAFF_LIMIT = 10
+FREE_MODULE_LIMIT = 1
 
 
 class Plan(StrEnum):
@@ -28,6 +29,10 @@ class Business(ClientRecord):
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
     staff_limit: Mapped[int] = mapped_column(default=FREE_STAFF_LIMIT)
     enabled_modules: Mapped[list[str]] = mapped_column(default=list)
+
+    @property
+    def module_limit(self) -> int:
+        return FREE_MODULE_LIMIT if self.plan == Plan.FREE else len(Module)
 
 
 class Location(ClientRecord):

@@ -1,11 +1,14 @@
 from fastapi import APIRouter
 
-from crewmark.businesses import service
+from crewmark.businesses import plans, service
 from crewmark.businesses.schemas import (
     BusinessCreate,
     BusinessResponse,
+    BusinessUpdate,
+    LocationCreate,
     LocationResponse,
     LocationUpdate,
+    PlanUsage,
     get_timezone_names,
 )
 from crewmark.pagination import Page
@@ -18,6 +21,23 @@ router = APIRouter(tags=["businesses"])
 @router.post("/businesses", status_code=201)
 async def create_business(body: BusinessCreate, runner: UserRunner) -> BusinessResponse:
     return await runner.write(service.create_business, body)
+
+
+@router.patch("/businesses/{business_id}")
+async def update_business(
+    business_id: Id, body: BusinessUpdate, runner: UserRunner
+) -> BusinessResponse:
+    return await runner.write(service.update_business, business_id, body)
+
+
+@router.get("/businesses/{business_id}/usage")
+async def get_plan_usage(business_id: Id, runner: UserRunner) -> PlanUsage:
+    return await runner.read(plans.get_plan_usage, business_id)
+
+
+@router.post("/locations", status_code=201)
+async def create_location(body: LocationCreate, runner: UserRunner) -> LocationResponse:
+    return await runner.write(service.create_location, body)
 
 
 @router.patch("/locations/{location_id}")

@@ -38,6 +38,14 @@ class LocationResponse(ApiModel):
     translate_to: list[str]
 
 
+class LocationCreate(ApiModel):
+    id: Id
+    business_id: Id
+    name: Name
+    timezone: Timezone
+    language: LanguageCode
+
+
 class LocationUpdate(ApiModel):
     name: Name | None = None
     lat: Latitude | None = None
@@ -61,6 +69,7 @@ class BusinessSummary(ApiModel):
     owner_id: str
     plan: Plan
     staff_limit: int
+    module_limit: int
     enabled_modules: list[Module]
 
 
@@ -74,3 +83,14 @@ class BusinessCreate(ApiModel):
     location_name: Name
     timezone: Timezone
     language: LanguageCode
+
+
+class BusinessUpdate(ApiModel):
+    name: Name | None = None
+    enabled_modules: Annotated[list[Module], Field(max_length=10)] | None = None
+
+
+class PlanUsage(ApiModel):
+    plan: Plan
+    staff_limit: int
+    active_people_count: int

@@ -1,16 +1,23 @@
 from sqlalchemy import select
 
 from crewmark.businesses.models import Business, Location
+from crewmark.businesses.plans import set_enabled_modules
 from crewmark.businesses.schemas import (
     BusinessCreate,
     BusinessResponse,
+    BusinessUpdate,
+    LocationCreate,
     LocationResponse,
     LocationUpdate,
 )
 from crewmark.context import RequestContext
+from crewmark.errors import UnprocessableError
 from crewmark.idempotency import find_replayed_record
-from crewmark.members.access import require_owner
-from crewmark.members.models import MemberKind, Membership, Role
+from crewmark.members.access import require_business_member, require_business_owner, require_owner
+from crewmark.members.enrollment import enroll_person, list_owners
+from crewmark.members.models import Membership, Role
+
+MAX_LOCATION_COUNT = 200
 
 
 def build_business_response(context: RequestContext, business: Business) -> BusinessResponse:
@@ -46,17 +53,37 @@ def create_business(context: RequestContext, request: BusinessCreate) -> Busines
         **context.creation_fields,
     )
     context.insert(location)
-    context.insert(
-        Membership(
-            user_id=user.id,
-            location_id=location.id,
-            kind=MemberKind.PERSON,
-            display_name=user.display_name,
-            role=Role.OWNER,
-            **context.creation_fields,
-        )
-    )
+    enroll_person(context, user.id, user.display_name, location.id, Role.OWNER)
     return build_business_response(context, business)
+
+
+def update_business(
+    context: RequestContext, business_id: str, request: BusinessUpdate
+) -> BusinessResponse:
+    require_business_owner(context, business_id)
+    business = context.session.get_one(Business, business_id)
+    business.name = request.name or business.name
+    if request.enabled_modules is not None:
+        set_enabled_modules(business, request.enabled_modules)
+    return build_business_response(context, business)
+
+
+def create_location(context: RequestContext, request: LocationCreate) -> LocationResponse:
+    require_business_owner(context, request.business_id)
+    if location := find_replayed_record(context, Location, request.id):
+        require_owner(context, location.id)
+        return LocationResponse.model_validate(location)
+    if len(require_business_member(context, request.business_id)) >= MAX_LOCATION_COUNT:
+        raise UnprocessableError(
+            "too_many_locations",
+            f"A business has at most {MAX_LOCATION_COUNT} locations.",
+            {"limit": MAX_LOCATION_COUNT},
+        )
+    location = Location(**request.model_dump(), **context.creation_fields)
+    context.insert(location)
+    for owner in list_owners(context, request.business_id):
+        enroll_person(context, owner.user_id, owner.display_name, location.id, Role.OWNER)
+    return LocationResponse.model_validate(location)
 
 
 def update_location(

@@ -1,9 +1,10 @@
+from datetime import datetime
 from enum import StrEnum
 
 from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from crewmark.orm import ClientRecord, LocationId
+from crewmark.orm import ClientRecord, LocationId, MembershipId
 
 
 class Role(StrEnum):
@@ -18,13 +19,19 @@ class MemberKind(StrEnum):
     EQUIPMENT = "equipment"
 
 
+class InviteStatus(StrEnum):
+    PENDING = "pending"
+    ACCEPTED = "accepted"
+    REVOKED = "revoked"
+
+
 class Membership(ClientRecord):
     """An owner has one at every location. Rows are never deleted: work records point at them."""
 
     __tablename__ = "memberships"
     __table_args__ = (UniqueConstraint("user_id", "location_id"),)
 
-    # Null for a robot, equipment and a deleted account.
+    # Null for a robot, equipment, a deleted member and a deleted account.
     user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     location_id: Mapped[LocationId] = mapped_column(index=True)
     kind: Mapped[MemberKind]
@@ -35,3 +42,22 @@ class Membership(ClientRecord):
     # Equipment with both limits is a unit of the temperature log.
     min_c: Mapped[float | None]
     max_c: Mapped[float | None]
+    deactivated_at: Mapped[datetime | None]
+    # A deleted member is inactive, unlinked from their account and absent from the team list.
+    deleted: Mapped[bool] = mapped_column(default=False)
+
+
+class Invite(ClientRecord):
+    __tablename__ = "invites"
+
+    location_id: Mapped[LocationId] = mapped_column(index=True)
+    inviter_id: Mapped[MembershipId]
+    role: Mapped[Role]
+    role_tags: Mapped[list[str]]
+    # When set, only the account with this address can accept.
+    email: Mapped[str | None]
+    email_sent: Mapped[bool] = mapped_column(default=False)
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    expires_at: Mapped[datetime]
+    status: Mapped[InviteStatus] = mapped_column(default=InviteStatus.PENDING)
+    accepted_by_id: Mapped[MembershipId | None]
