@@ -21,7 +21,7 @@ def deduplicate_role_tags(role_tags: list[str]) -> list[str]:
 RoleTags = Annotated[
     list[RoleTag], Field(max_length=MAX_ROLE_TAG_COUNT), AfterValidator(deduplicate_role_tags)
 ]
-TemperatureLimit = Annotated[float, Field(ge=-100, le=300)]
+TemperatureLimit = Annotated[float, Field(ge=-100, le=200)]
 
 
 class MemberResponse(ApiModel):

@@ -139,6 +139,8 @@ def upgrade() -> None:
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("min_c", sa.Double(), nullable=True),
         sa.Column("max_c", sa.Double(), nullable=True),
+        sa.Column("deactivated_at", sa.DateTime(), nullable=True),
+        sa.Column("deleted", sa.Boolean(), nullable=False),
         sa.Column("created_by_user_id", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -159,6 +161,55 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_memberships_location_id"), ["location_id"], unique=False
         )
+
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("inviter_id", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "manager", "staff", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("role_tags", sa.JSON(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("email_sent", sa.Boolean(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "accepted", "revoked", name="invitestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("accepted_by_id", sa.Text(), nullable=True),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["accepted_by_id"],
+            ["memberships.id"],
+            name=op.f("fk_invites_accepted_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["inviter_id"],
+            ["memberships.id"],
+            name=op.f("fk_invites_inviter_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_invites_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+    )
+    with op.batch_alter_table("invites", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_invites_location_id"), ["location_id"], unique=False)
 
     op.create_table(
         "media",
