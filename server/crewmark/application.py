@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from crewmark.accounts.router import router as accounts_router
 from crewmark.auth.router import router as auth_router
 from crewmark.businesses.router import router as businesses_router
 from crewmark.checklists.router import router as checklists_router
@@ -39,6 +40,7 @@ ROUTERS = (
     questions_router,
     translations_router,
     reports_router,
+    accounts_router,
     health_router,
 )
 

@@ -1,4 +1,6 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query
 
 from crewmark.businesses import plans, service
 from crewmark.businesses.schemas import (
@@ -12,7 +14,7 @@ from crewmark.businesses.schemas import (
     get_timezone_names,
 )
 from crewmark.pagination import Page
-from crewmark.schemas import Id
+from crewmark.schemas import Id, Name
 from crewmark.transactions import UserRunner
 
 router = APIRouter(tags=["businesses"])
@@ -28,6 +30,15 @@ async def update_business(
     business_id: Id, body: BusinessUpdate, runner: UserRunner
 ) -> BusinessResponse:
     return await runner.write(service.update_business, business_id, body)
+
+
+@router.delete("/businesses/{business_id}", status_code=204)
+async def delete_business(
+    business_id: Id,
+    name: Annotated[Name, Query(description="The business's name, typed as confirmation.")],
+    runner: UserRunner,
+) -> None:
+    await runner.write(service.delete_business, business_id, name)
 
 
 @router.get("/businesses/{business_id}/usage")

@@ -1,4 +1,6 @@
-from sqlalchemy import select
+from unicodedata import normalize
+
+from sqlalchemy import delete, select
 
 from crewmark.businesses.models import Business, Location
 from crewmark.businesses.plans import set_enabled_modules
@@ -66,6 +68,15 @@ def update_business(
     if request.enabled_modules is not None:
         set_enabled_modules(business, request.enabled_modules)
     return build_business_response(context, business)
+
+
+def delete_business(context: RequestContext, business_id: str, confirmed_name: str) -> None:
+    """Delete the business. Foreign keys delete every record below it."""
+    require_business_owner(context, business_id)
+    name = context.session.get_one(Business, business_id).name
+    if normalize("NFC", confirmed_name.lower()) != normalize("NFC", name.lower()):
+        raise UnprocessableError("business_name_mismatch", "name differs from the business's name.")
+    context.session.execute(delete(Business).where(Business.id == business_id))
 
 
 def create_location(context: RequestContext, request: LocationCreate) -> LocationResponse:
