@@ -35,7 +35,7 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: colors.brand,
     },
-    // Expo's template and libraries add these; the system pickers need none of them.
+    // Expo's template adds these. WRITE_EXTERNAL_STORAGE stays: the camera needs it on Android 9.
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",

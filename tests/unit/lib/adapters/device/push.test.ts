@@ -1,0 +1,68 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+
+import { push } from "@/lib/adapters/device/push";
+
+jest.mock("expo-notifications", () => {
+  let lastResponse: unknown = null;
+  return {
+    AndroidImportance: { HIGH: 6 },
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    getDevicePushTokenAsync: jest.fn(),
+    addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+    setLastResponse: (response: unknown) => (lastResponse = response),
+    getLastNotificationResponse: () => lastResponse,
+    clearLastNotificationResponse: () => (lastResponse = null),
+  };
+});
+
+const notifications = Notifications as any;
+
+function createResponse(identifier: string) {
+  return { notification: { request: { identifier, content: { data: { taskId: identifier } } } } };
+}
+
+test("configuring shows foreground pushes, and creates a channel on Android only", async () => {
+  await push.configure("Activity");
+
+  const [handler] = notifications.setNotificationHandler.mock.lastCall;
+  expect(await handler.handleNotification()).toMatchObject({ shouldShowBanner: true });
+  expect(notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
+    Platform.OS === "android" ? 1 : 0,
+  );
+});
+
+test("the device token names its platform", async () => {
+  notifications.getDevicePushTokenAsync.mockResolvedValue({ type: Platform.OS, data: "abc" });
+
+  expect(await push.getDeviceToken()).toEqual({ platform: Platform.OS, token: "abc" });
+});
+
+test("a build that cannot receive pushes has no token", async () => {
+  notifications.getDevicePushTokenAsync.mockRejectedValue(new Error("Not available in Expo Go"));
+
+  expect(await push.getDeviceToken()).toBeNull();
+});
+
+test("the launch tap is reported once, before later taps", () => {
+  const listener = jest.fn();
+  notifications.setLastResponse(createResponse("first"));
+
+  push.subscribeToTaps(listener);
+  const [emitResponse] = notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  emitResponse(createResponse("first"));
+  emitResponse(createResponse("second"));
+
+  expect(listener.mock.calls).toEqual([[{ taskId: "first" }], [{ taskId: "second" }]]);
+});
+
+test("subscribing again does not repeat the launch tap", () => {
+  const listener = jest.fn();
+  notifications.setLastResponse(createResponse("first"));
+
+  push.subscribeToTaps(jest.fn())();
+  push.subscribeToTaps(listener);
+
+  expect(listener).not.toHaveBeenCalled();
+});

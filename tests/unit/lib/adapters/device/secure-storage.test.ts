@@ -1,0 +1,16 @@
+import * as SecureStore from "expo-secure-store";
+
+import { secureStorage } from "@/lib/adapters/device/secure-storage";
+
+jest.mock("expo-secure-store", () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  setItemAsync: jest.fn(),
+}));
+
+test("a secret is stored for this device only", async () => {
+  await secureStorage.setItem("key", "value");
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith("key", "value", {
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+});
