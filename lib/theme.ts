@@ -129,6 +129,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** The largest system text scale that the app follows. */
+export const MAX_FONT_SCALE = 2;
+
 /** Text inside a `TextInput`. It sets no line height, which misaligns a single line on iOS. */
 export const inputTypography = {
   fontFamily: fonts.regular,
@@ -153,7 +156,8 @@ export const shadows = {
   card: "0px 1px 2px rgba(15, 23, 42, 0.06)",
   raised: "0px 1px 3px rgba(15, 23, 42, 0.16)",
   floating: "0px 8px 24px rgba(15, 23, 42, 0.24)",
-  focus: `0px 0px 0px 3px ${colors.tint}`,
+  focus: "0px 0px 0px 3px rgba(37, 99, 235, 0.16)",
+  invalidFocus: "0px 0px 0px 3px rgba(220, 38, 38, 0.14)",
 } as const;
 
 export const durationsMs = { fast: 150, standard: 250 } as const;

@@ -17,7 +17,10 @@ const BRAND_COLORS = { background: colors.brand, text: colors.onBrand };
 const ICON_COLORS = { background: tones.neutral.badge, text: tones.neutral.text };
 
 function getNameColors(name: string) {
-  const hash = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = Array.from(name).reduce(
+    (sum, character) => (sum * 37 + character.charCodeAt(0)) % 65_521,
+    0,
+  );
   return avatarColors[hash % avatarColors.length] ?? avatarColors[0];
 }
 

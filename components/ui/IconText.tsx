@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { PixelRatio, StyleSheet, View } from "react-native";
 
-import { type FontWeight, spacing, type TextTone } from "@/lib/theme";
+import { type FontWeight, MAX_FONT_SCALE, spacing, type TextTone, typography } from "@/lib/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -22,10 +22,12 @@ export function IconText({
   variant = "metadata",
   children,
 }: IconTextProps) {
+  const firstLineHeight =
+    typography[variant].lineHeight * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
   return (
     <View style={styles.row}>
       {icon && (
-        <View style={styles.icon}>
+        <View style={[styles.icon, { height: firstLineHeight }]}>
           <Icon name={icon} size={variant === "caption" ? 12 : 14} tone={tone} />
         </View>
       )}
@@ -38,6 +40,6 @@ export function IconText({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.xs + 1, flexShrink: 1 },
-  icon: { paddingTop: 2 },
+  icon: { justifyContent: "center" },
   text: { flexShrink: 1 },
 });

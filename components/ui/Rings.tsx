@@ -11,7 +11,7 @@ type RingsProps = {
 };
 
 /** The geofence motif. It is absolutely positioned: centered by its parent, or placed by `style`. */
-export function Rings({ color, radii, opacity = 0.25, style }: RingsProps) {
+export function Rings({ color, radii, opacity = 0.2, style }: RingsProps) {
   const center = Math.max(...radii) + 1;
   return (
     <View aria-hidden style={[styles.rings, style]}>

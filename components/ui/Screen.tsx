@@ -69,6 +69,8 @@ export function Screen({
   return (
     // A scrolling body keeps its height and scrolls to the focused field; any other body shrinks.
     <KeyboardAvoidingView
+      // Disabling it would leave its last padding in place, so a change of mode remounts it.
+      key={String(scroll)}
       enabled={!scroll}
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}

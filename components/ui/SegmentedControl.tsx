@@ -1,4 +1,5 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { useState } from "react";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { colors, radius, shadows, sizes, spacing } from "@/lib/theme";
 
@@ -19,8 +20,12 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   accessibilityLabel,
 }: SegmentedControlProps<Value>) {
-  // Short labels get equal widths, a long one takes more, and the row wraps rather than clips.
-  const minWidth = `${84 / options.length}%` as const;
+  const { width, fontScale } = useWindowDimensions();
+  const layoutKey = [width, fontScale, ...options.map(({ label }) => label)].join();
+  const [wrappedLayoutKey, setWrappedLayoutKey] = useState<string>();
+  // Short labels get equal widths and a long one takes more. If one row overflows, there are two columns.
+  const minWidth = `${wrappedLayoutKey === layoutKey ? 49 : 84 / options.length}%` as const;
+
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
       {options.map((option) => {
@@ -31,6 +36,9 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent }) => {
+              if (nativeEvent.layout.y >= sizes.touchTarget / 2) setWrappedLayoutKey(layoutKey);
+            }}
             style={[styles.segment, { minWidth }]}
           >
             {({ pressed }) => (

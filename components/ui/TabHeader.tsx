@@ -46,7 +46,7 @@ export function TabHeader({ title, locationName, onLocationPress, right }: TabHe
         ) : (
           <View style={styles.location}>{location}</View>
         )}
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>
       </View>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   titles: { flex: 1, alignItems: "flex-start" },
+  title: { maxWidth: "100%" },
   location: { flexDirection: "row", alignItems: "center", gap: spacing.xs, maxWidth: "100%" },
   // The touch target reaches down over the title.
   locationButton: { paddingBottom: TARGET_EXTENSION, marginBottom: -TARGET_EXTENSION, zIndex: 1 },

@@ -7,6 +7,7 @@ import {
 import {
   fonts,
   type FontWeight,
+  MAX_FONT_SCALE,
   textColors,
   type TextTone,
   type TextVariant,
@@ -34,7 +35,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         typography[variant],

@@ -9,7 +9,16 @@ import {
   type ViewStyle,
 } from "react-native";
 
-import { colors, inputTypography, radius, shadows, sizes, spacing, tones } from "@/lib/theme";
+import {
+  colors,
+  inputTypography,
+  MAX_FONT_SCALE,
+  radius,
+  shadows,
+  sizes,
+  spacing,
+  tones,
+} from "@/lib/theme";
 
 import { IconText } from "./IconText";
 import { Text } from "./Text";
@@ -60,6 +69,7 @@ export function TextField({
           editable === false && styles.readOnly,
           isFocused && styles.focused,
           Boolean(error) && styles.invalid,
+          Boolean(error) && isFocused && styles.invalidFocused,
         ]}
       >
         {leading ? <View style={styles.leading}>{leading}</View> : null}
@@ -68,7 +78,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.placeholder}
           cursorColor={colors.accent}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);
@@ -114,6 +124,7 @@ const styles = StyleSheet.create({
   readOnly: { backgroundColor: colors.inset },
   focused: { borderColor: colors.accent, boxShadow: shadows.focus },
   invalid: { borderColor: tones.danger.icon },
+  invalidFocused: { boxShadow: shadows.invalidFocus },
   leading: { paddingLeft: spacing.md },
   input: {
     ...inputTypography,

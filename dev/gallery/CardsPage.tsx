@@ -37,7 +37,7 @@ export function CardsPage() {
           On shift since 06:38
         </Text>
         <Text variant="display" tone="success" tabular>
-          2 h 14 min
+          2 h 14
         </Text>
       </Card>
       <StatCard

@@ -15,7 +15,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   delete: "Ištrinti",
   remove: "Pašalinti",
   discard: "Atmesti",
-  undo: "Atšaukti",
+  undo: "Anuliuoti",
   copy: "Kopijuoti",
   copied: "Nukopijuota",
   share: "Bendrinti",
