@@ -7,6 +7,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone a multiline TextInput starts at one line and grows. */
+textarea {
+  field-sizing: content;
+}
+
 /* Page CSS cannot set env(), so this overrides the padding of each element that reads it. */
 body:has(.system-bars) > [style*="safe-area-inset-top"] {
   padding: 47px 0 34px !important;
