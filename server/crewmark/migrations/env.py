@@ -3,18 +3,20 @@
 from typing import Literal
 
 from alembic import context
-from sqlalchemy import event
+from sqlalchemy import TypeDecorator, event
 
 # The routers import every model, which registers every table.
 import crewmark.application  # noqa: F401
 from crewmark.database import Database
-from crewmark.orm import Base, UtcDateTime
+from crewmark.orm import Base
 from crewmark.settings import StorageSettings, load_settings
 
 
 def render_item(kind: str, item: object, _: object) -> str | Literal[False]:
     """Keep application types out of migration files, which must never change."""
-    return "sa.DateTime()" if kind == "type" and isinstance(item, UtcDateTime) else False
+    if kind == "type" and isinstance(item, TypeDecorator):
+        return f"sa.{item.impl_instance!r}"
+    return False
 
 
 def run_migrations(database: Database) -> None:
