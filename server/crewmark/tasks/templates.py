@@ -4,7 +4,8 @@ from datetime import time
 
 from sqlalchemy import func, select
 
-from crewmark.businesses.models import Business, Module
+from crewmark.businesses.models import Module
+from crewmark.businesses.modules import require_module
 from crewmark.checklists.models import Checklist
 from crewmark.context import CurrentMember, RequestContext
 from crewmark.errors import UnprocessableError
@@ -61,7 +62,9 @@ def set_assignee(context: RequestContext, template: TaskTemplate, request: Templ
     template.assignee_role_key = role_tag and get_role_tag_key(role_tag)
 
 
-def set_checklist(context: RequestContext, template: TaskTemplate, checklist_id: str | None) -> None:
+def set_checklist(
+    context: RequestContext, template: TaskTemplate, checklist_id: str | None
+) -> None:
     if checklist_id:
         checklist = context.session.get(Checklist, checklist_id)
         if not checklist or checklist.location_id != template.location_id:
@@ -75,11 +78,7 @@ def set_check_kind(
     context: RequestContext, manager: CurrentMember, template: TaskTemplate, kind: CheckKind | None
 ) -> None:
     if kind and kind != template.check_kind:
-        business = context.session.get_one(Business, manager.business_id)
-        if CHECK_MODULES[kind] not in business.enabled_modules:
-            raise UnprocessableError(
-                "module_disabled", f"checkKind {kind} needs the {CHECK_MODULES[kind]} module."
-            )
+        require_module(context, manager.business_id, CHECK_MODULES[kind])
     template.check_kind = kind
 
 
@@ -105,7 +104,9 @@ def set_fields(
         setattr(template, field, value)
 
 
-def notify_assignees(context: RequestContext, manager: CurrentMember, template: TaskTemplate) -> None:
+def notify_assignees(
+    context: RequestContext, manager: CurrentMember, template: TaskTemplate
+) -> None:
     assignees = list_task_assignees(template, list_roster(context, template.location_id))
     next_task_id = context.session.scalar(
         select(TaskInstance.id)

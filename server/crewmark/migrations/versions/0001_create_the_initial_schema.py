@@ -118,6 +118,27 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_locations_business_id"), ["business_id"], unique=False)
 
     op.create_table(
+        "checklists",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("items", sa.Text(), nullable=False),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_checklists_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_checklists")),
+    )
+    with op.batch_alter_table("checklists", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_checklists_location_id"), ["location_id"], unique=False
+        )
+
+    op.create_table(
         "memberships",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=True),
@@ -162,6 +183,26 @@ def upgrade() -> None:
             batch_op.f("ix_memberships_location_id"), ["location_id"], unique=False
         )
 
+    op.create_table(
+        "closed_days",
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("business_day", sa.Date(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("closed_by", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["closed_by"],
+            ["memberships.id"],
+            name=op.f("fk_closed_days_closed_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_closed_days_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("location_id", "business_day", name=op.f("pk_closed_days")),
+    )
     op.create_table(
         "invites",
         sa.Column("id", sa.Text(), nullable=False),
@@ -348,8 +389,27 @@ def upgrade() -> None:
     op.create_table(
         "task_templates",
         sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("checklist_id", sa.Text(), nullable=True),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("due_time", sa.Time(), nullable=False),
+        sa.Column("weekdays", sa.JSON(), nullable=False),
+        sa.Column("month_day", sa.Integer(), nullable=True),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("archived", sa.Boolean(), nullable=False),
+        sa.Column("generated_through", sa.Date(), nullable=True),
+        sa.Column("next_generation_at", sa.DateTime(), nullable=True),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("assignee_id", sa.Text(), nullable=True),
+        sa.Column("assignee_role_tag", sa.Text(), nullable=True),
+        sa.Column("assignee_role_key", sa.Text(), nullable=True),
+        sa.Column("photo_required", sa.Boolean(), nullable=False),
+        sa.Column(
+            "check_kind",
+            sa.Enum("cleaning", "safety", name="checkkind", native_enum=False, length=32),
+            nullable=True,
+        ),
         sa.Column(
             "recurrence_type",
             sa.Enum(
@@ -363,19 +423,6 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("active", sa.Boolean(), nullable=False),
-        sa.Column("location_id", sa.Text(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("assignee_id", sa.Text(), nullable=True),
-        sa.Column("assignee_role_tag", sa.Text(), nullable=True),
-        sa.Column("assignee_role_key", sa.Text(), nullable=True),
-        sa.Column("photo_required", sa.Boolean(), nullable=False),
-        sa.Column(
-            "check_kind",
-            sa.Enum("cleaning", "safety", name="checkkind", native_enum=False, length=32),
-            nullable=True,
-        ),
         sa.Column("creator_id", sa.Text(), nullable=False),
         sa.Column("created_by_user_id", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
@@ -384,6 +431,12 @@ def upgrade() -> None:
             ["memberships.id"],
             name=op.f("fk_task_templates_assignee_id"),
             ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["checklist_id"],
+            ["checklists.id"],
+            name=op.f("fk_task_templates_checklist_id"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["creator_id"],
@@ -399,6 +452,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_task_templates")),
     )
+    with op.batch_alter_table("task_templates", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_task_templates_checklist_id"), ["checklist_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_task_templates_location_id_created_at"),
+            ["location_id", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_task_templates_next_generation_at"), ["next_generation_at"], unique=False
+        )
+
     op.create_table(
         "temp_logs",
         sa.Column("id", sa.Text(), nullable=False),
@@ -502,9 +568,23 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("completed_by", sa.Text(), nullable=True),
-        sa.Column("completed_at", sa.DateTime(), nullable=True),
+        sa.Column("checklist_items", sa.Text(), nullable=False),
         sa.Column("photo_path", sa.Text(), nullable=True),
+        sa.Column("photo_added_by", sa.Text(), nullable=True),
+        sa.Column("photo_added_at", sa.DateTime(), nullable=True),
+        sa.Column("completed_by", sa.Text(), nullable=True),
+        sa.Column("completed_on_behalf_of", sa.Text(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(), nullable=True),
+        sa.Column("received_at", sa.DateTime(), nullable=True),
+        sa.Column(
+            "skip_source",
+            sa.Enum(
+                "manager", "closedDay", "schedule", name="skipsource", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("skip_reason", sa.Text(), nullable=True),
+        sa.Column("skipped_by", sa.Text(), nullable=True),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("location_id", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -517,6 +597,19 @@ def upgrade() -> None:
             "check_kind",
             sa.Enum("cleaning", "safety", name="checkkind", native_enum=False, length=32),
             nullable=True,
+        ),
+        sa.Column(
+            "recurrence_type",
+            sa.Enum(
+                "none",
+                "daily",
+                "weekly",
+                "monthly",
+                name="recurrencetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
         ),
         sa.Column("creator_id", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -532,6 +625,12 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
+            ["completed_on_behalf_of"],
+            ["memberships.id"],
+            name=op.f("fk_task_instances_completed_on_behalf_of"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
             ["creator_id"],
             ["memberships.id"],
             name=op.f("fk_task_instances_creator_id"),
@@ -541,6 +640,18 @@ def upgrade() -> None:
             ["location_id"],
             ["locations.id"],
             name=op.f("fk_task_instances_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_added_by"],
+            ["memberships.id"],
+            name=op.f("fk_task_instances_photo_added_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["skipped_by"],
+            ["memberships.id"],
+            name=op.f("fk_task_instances_skipped_by"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
@@ -558,6 +669,11 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_task_instances_location_id_business_day"),
             ["location_id", "business_day"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_task_instances_location_id_status_business_day"),
+            ["location_id", "status", "business_day"],
             unique=False,
         )
 
@@ -752,6 +868,48 @@ def upgrade() -> None:
             batch_op.f("ix_notifications_user_id_read_at"), ["user_id", "read_at"], unique=False
         )
 
+    op.create_table(
+        "task_events",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("task_id", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "checked",
+                "unchecked",
+                "photoAdded",
+                "photoKept",
+                "completed",
+                "undone",
+                "reopened",
+                "skipped",
+                name="taskeventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Text(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("photo_path", sa.Text(), nullable=True),
+        sa.Column("occurred_at", sa.DateTime(), nullable=False),
+        sa.Column("received_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["memberships.id"],
+            name=op.f("fk_task_events_actor_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["task_id"],
+            ["task_instances.id"],
+            name=op.f("fk_task_events_task_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_task_events")),
+        sa.UniqueConstraint("task_id", "revision", name=op.f("uq_task_events_task_id_revision")),
+    )
     op.create_table(
         "thread_participants",
         sa.Column("task_id", sa.Text(), nullable=False),
