@@ -346,13 +346,18 @@ def upgrade() -> None:
         sa.Column("clock_in_lat", sa.Double(), nullable=True),
         sa.Column("clock_in_lng", sa.Double(), nullable=True),
         sa.Column("clock_in_accuracy_m", sa.Double(), nullable=True),
+        sa.Column("clock_in_distance_m", sa.Double(), nullable=True),
         sa.Column("clock_out_at", sa.DateTime(), nullable=True),
         sa.Column("clock_out_lat", sa.Double(), nullable=True),
         sa.Column("clock_out_lng", sa.Double(), nullable=True),
+        sa.Column("clock_out_accuracy_m", sa.Double(), nullable=True),
+        sa.Column("clock_out_distance_m", sa.Double(), nullable=True),
         sa.Column("manual", sa.Boolean(), nullable=False),
         sa.Column("corrected", sa.Boolean(), nullable=False),
         sa.Column("voided", sa.Boolean(), nullable=False),
+        sa.Column("flags", sa.JSON(), nullable=False),
         sa.Column("needs_review", sa.Boolean(), nullable=False),
+        sa.Column("member_note", sa.Text(), nullable=True),
         sa.Column("created_by_user_id", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -371,12 +376,29 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("shifts", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_shifts_business_id_clock_in_at"),
+            ["business_id", "clock_in_at"],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_shifts_location_id_business_day"),
             ["location_id", "business_day"],
             unique=False,
         )
         batch_op.create_index(
-            batch_op.f("ix_shifts_location_id_status"), ["location_id", "status"], unique=False
+            batch_op.f("ix_shifts_location_id_needs_review_clock_in_at"),
+            ["location_id", "needs_review", "clock_in_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_shifts_membership_id_business_day"),
+            ["membership_id", "business_day"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_shifts_status_location_id_clock_in_at"),
+            ["status", "location_id", "clock_in_at"],
+            unique=False,
         )
         batch_op.create_index(
             "uq_shifts_open",
@@ -549,6 +571,45 @@ def upgrade() -> None:
             "procedure_id", "language", name=op.f("uq_procedure_versions_procedure_id_language")
         ),
     )
+    op.create_table(
+        "shift_events",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("shift_id", sa.Text(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "added",
+                "corrected",
+                "clockedOut",
+                "voided",
+                "approved",
+                name="shifteventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("editor_name", sa.Text(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("previous_clock_in_at", sa.DateTime(), nullable=True),
+        sa.Column("previous_clock_out_at", sa.DateTime(), nullable=True),
+        sa.Column("clock_in_at", sa.DateTime(), nullable=False),
+        sa.Column("clock_out_at", sa.DateTime(), nullable=True),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_shift_events_shift_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_events")),
+    )
+    with op.batch_alter_table("shift_events", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_shift_events_shift_id_sequence_number"),
+            ["shift_id", "sequence_number"],
+            unique=True,
+        )
+
     op.create_table(
         "task_instances",
         sa.Column("id", sa.Text(), nullable=False),
