@@ -10,17 +10,14 @@ export function useSheetSubmission(onClose: () => void, onDone: (() => void) | u
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorText, setErrorText] = useState<string>();
 
-  /** Resolves to whether `request` succeeded. */
-  async function submit(request: (() => unknown) | undefined): Promise<boolean> {
+  async function submit(request: (() => unknown) | undefined) {
     setErrorText(undefined);
     setIsSubmitting(true);
     try {
       await request?.();
       dismissal.closeAndRun(onDone);
-      return true;
     } catch (error) {
       setErrorText(describeError(error));
-      return false;
     } finally {
       setIsSubmitting(false);
     }

@@ -14,9 +14,12 @@ export type ConfirmSheetProps = {
   title: string;
   message?: string;
   confirmLabel: string;
-  cancelLabel?: string;
+  /** Null leaves only the close button, to make room for the keyboard. */
+  cancelLabel?: string | null;
   destructive?: boolean;
   confirmDisabled?: boolean;
+  /** Runs before `onConfirm`; resolving to false keeps the sheet open. */
+  validate?: () => Promise<boolean>;
   /** Awaited. The sheet closes when it resolves, and shows the error when it rejects. */
   onConfirm?: () => unknown;
   /** Runs after a successful confirmation, once the sheet is gone. Navigate here. */
@@ -33,12 +36,18 @@ export function ConfirmSheet({
   cancelLabel,
   destructive,
   confirmDisabled,
+  validate,
   onConfirm,
   onDone,
   children,
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
   const { submit, isSubmitting, errorText, sheetProps } = useSheetSubmission(onClose, onDone);
+
+  async function confirmAction() {
+    if (!validate || (await validate())) await submit(onConfirm);
+  }
+
   return (
     <Sheet
       {...sheetProps}
@@ -52,13 +61,15 @@ export function ConfirmSheet({
             variant={destructive ? "danger" : "primary"}
             loading={isSubmitting}
             disabled={confirmDisabled}
-            onPress={() => void submit(onConfirm)}
+            onPress={confirmAction}
           />
-          <Button
-            label={cancelLabel ?? t("common.cancel")}
-            variant="secondary"
-            onPress={sheetProps.onClose}
-          />
+          {cancelLabel !== null && (
+            <Button
+              label={cancelLabel ?? t("common.cancel")}
+              variant="secondary"
+              onPress={sheetProps.onClose}
+            />
+          )}
         </>
       }
     >

@@ -3,17 +3,12 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { useSheetSubmission } from "@/hooks/use-sheet-submission";
 import { createRequiredTextSchema } from "@/lib/text-schema";
 
-import { Banner } from "./Banner";
-import { Button } from "./Button";
-import type { ConfirmSheetProps } from "./ConfirmSheet";
+import { ConfirmSheet, type ConfirmSheetProps } from "./ConfirmSheet";
 import { FormTextField } from "./FormTextField";
-import { Sheet } from "./Sheet";
-import { Text } from "./Text";
 
-type ReasonSheetProps = Omit<ConfirmSheetProps, "onConfirm" | "cancelLabel" | "confirmDisabled"> & {
+type ReasonSheetProps = Omit<ConfirmSheetProps, "onConfirm" | "cancelLabel" | "validate"> & {
   label?: string;
   placeholder?: string;
   /** In code points. */
@@ -23,47 +18,32 @@ type ReasonSheetProps = Omit<ConfirmSheetProps, "onConfirm" | "cancelLabel" | "c
 };
 
 export function ReasonSheet({
-  visible,
-  onClose,
-  title,
-  message,
   label,
   placeholder,
   maxLength = 500,
-  confirmLabel,
-  destructive,
   onConfirm,
-  onDone,
   children,
+  ...sheetProps
 }: ReasonSheetProps) {
   const { t } = useTranslation();
-  const { submit, isSubmitting, errorText, sheetProps } = useSheetSubmission(onClose, onDone);
-  const { control, handleSubmit, reset } = useForm({
+  const { control, trigger, getValues, reset } = useForm({
+    mode: "onChange",
     defaultValues: { reason: "" },
     resolver: zodResolver(z.object({ reason: createRequiredTextSchema(maxLength) })),
   });
-  const submitReason = handleSubmit(async ({ reason }) => {
-    if (await submit(() => onConfirm(reason))) reset();
-  });
+
+  async function submitReason() {
+    await onConfirm(getValues("reason").trim());
+    reset();
+  }
 
   return (
-    <Sheet
+    <ConfirmSheet
       {...sheetProps}
-      visible={visible}
-      title={title}
-      footer={
-        <>
-          {errorText && <Banner tone="danger" message={errorText} />}
-          <Button
-            label={confirmLabel}
-            variant={destructive ? "danger" : "primary"}
-            loading={isSubmitting}
-            onPress={submitReason}
-          />
-        </>
-      }
+      cancelLabel={null}
+      validate={() => trigger("reason", { shouldFocus: true })}
+      onConfirm={submitReason}
     >
-      {message ? <Text tone="secondary">{message}</Text> : null}
       {children}
       <FormTextField
         control={control}
@@ -72,6 +52,6 @@ export function ReasonSheet({
         placeholder={placeholder}
         multiline
       />
-    </Sheet>
+    </ConfirmSheet>
   );
 }

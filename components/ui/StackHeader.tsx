@@ -3,8 +3,9 @@ import { type ReactNode, useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { sizes, spacing } from "@/lib/theme";
+import { sizes } from "@/lib/theme";
 
+import { HeaderBar } from "./HeaderBar";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -20,7 +21,7 @@ export function StackHeader({ title, subtitle, onBack, right }: StackHeaderProps
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   return (
-    <View style={styles.header}>
+    <HeaderBar right={right}>
       {onBack !== null && (
         <IconButton
           icon="chevron-left"
@@ -38,20 +39,10 @@ export function StackHeader({ title, subtitle, onBack, right }: StackHeaderProps
           </Text>
         ) : null}
       </View>
-      {right ? <View style={styles.actions}>{right}</View> : null}
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
   titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: "center" },
-  actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
 });

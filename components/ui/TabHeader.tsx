@@ -4,6 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 
 import { opacity, sizes, spacing, typography } from "@/lib/theme";
 
+import { HeaderBar } from "./HeaderBar";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
@@ -27,7 +28,7 @@ export function TabHeader({ title, locationName, onLocationPress, right }: TabHe
   );
 
   return (
-    <View style={styles.header}>
+    <HeaderBar right={right}>
       <View style={styles.titles}>
         {onLocationPress ? (
           <Pressable
@@ -50,28 +51,18 @@ export function TabHeader({ title, locationName, onLocationPress, right }: TabHe
           {title}
         </Text>
       </View>
-      <View style={styles.actions}>{right}</View>
-    </View>
+    </HeaderBar>
   );
 }
 
 const TARGET_EXTENSION = sizes.touchTarget - typography.overline.lineHeight;
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
   titles: { flex: 1, alignItems: "flex-start" },
   title: { maxWidth: "100%" },
   location: { flexDirection: "row", alignItems: "center", gap: spacing.xs, maxWidth: "100%" },
   // The touch target reaches down over the title.
   locationButton: { paddingBottom: TARGET_EXTENSION, marginBottom: -TARGET_EXTENSION, zIndex: 1 },
   locationName: { flexShrink: 1 },
-  actions: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   pressed: { opacity: opacity.pressed },
 });
