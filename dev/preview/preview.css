@@ -59,7 +59,9 @@ body:has(.system-bars) > [style*="safe-area-inset-top"] {
   overflow: auto;
   background: var(--background);
   color: var(--text);
-  font: 13px var(--font), sans-serif;
+  font:
+    13px var(--font),
+    sans-serif;
 }
 .control-page iframe {
   flex: none;
@@ -77,7 +79,9 @@ body:has(.system-bars) > [style*="safe-area-inset-top"] {
 }
 .controls h1 {
   margin: 0;
-  font: 24px var(--heading-font), sans-serif;
+  font:
+    24px var(--heading-font),
+    sans-serif;
 }
 .control-row {
   display: flex;

@@ -4,7 +4,10 @@ import type { Adapters } from "./types";
 
 const AdaptersContext = createContext<Adapters | null>(null);
 
-export function AdaptersProvider({ adapters, children }: PropsWithChildren<{ adapters: Adapters }>) {
+export function AdaptersProvider({
+  adapters,
+  children,
+}: PropsWithChildren<{ adapters: Adapters }>) {
   return <AdaptersContext value={adapters}>{children}</AdaptersContext>;
 }
 

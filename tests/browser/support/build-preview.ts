@@ -30,6 +30,7 @@ export default function buildPreview() {
 
 function getLatestSourceChangeMs(): number {
   const sourcePaths = SOURCE_DIRECTORIES.map((name) => path.join(ROOT_DIRECTORY, name))
+    .filter(existsSync)
     .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name))
