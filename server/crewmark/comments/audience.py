@@ -3,13 +3,11 @@ from crewmark.comments.schemas import AudienceMember, AudienceResponse
 from crewmark.context import RequestContext
 from crewmark.members.roster import list_roster
 from crewmark.shifts.presence import get_on_shift_member_ids
-from crewmark.tasks.models import RecurrenceType, TaskTemplate
 from crewmark.tasks.visibility import list_task_viewers, require_task
 
 
 def get_audience(context: RequestContext, task_id: str) -> AudienceResponse:
     task, _ = require_task(context, task_id)
-    template = context.session.get_one(TaskTemplate, task.template_id)
     on_shift_ids = get_on_shift_member_ids(context, task.location_id)
     assignee_name = task.assignee_role_tag
     if task.assignee_id:
@@ -17,7 +15,7 @@ def get_audience(context: RequestContext, task_id: str) -> AudienceResponse:
     return AudienceResponse(
         task_title=task.title,
         location_id=task.location_id,
-        recurring=template.recurrence_type != RecurrenceType.NONE,
+        recurring=task.is_recurring,
         assignee_name=assignee_name,
         people=[
             AudienceMember(

@@ -39,8 +39,6 @@ def advance_read_marker(context: RequestContext, task_id: str, comment_id: str) 
     if comment.sequence <= participant.read_sequence:
         return
     participant.read_sequence = comment.sequence
-    # Open threads then pick up the new "Seen by".
-    task.advance_revision()
     parameters = {"task_id": task.id, "read_sequence": comment.sequence, "reader_id": member.id}
     if not context.session.scalar(UNREAD_QUERY, parameters):
         mark_task_notifications_read(context, context.user.id, task.id)
@@ -49,4 +47,3 @@ def advance_read_marker(context: RequestContext, task_id: str, comment_id: str) 
 def set_thread_muted(context: RequestContext, task_id: str, is_muted: bool) -> None:
     task, member = require_task(context, task_id)
     get_or_create_participant(context, task.id, member.id).is_muted = is_muted
-    task.advance_revision()

@@ -27,7 +27,7 @@ QUOTE_QUERY = (
 
 def load_names(context: TransactionContext, membership_ids: Iterable[str]) -> dict[str, str]:
     rows = context.session.execute(NAME_QUERY, {"ids": list(membership_ids)})
-    return {membership_id: name for membership_id, name in rows}
+    return {row.id: row.display_name for row in rows}
 
 
 def load_quotes(context: TransactionContext, comment_ids: list[str]) -> dict[str, CommentQuote]:

@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query
 
 from crewmark.comments import audience, participation, service, thread
 from crewmark.comments.models import ReactionKind
@@ -21,16 +21,11 @@ from crewmark.transactions import UserRunner
 router = APIRouter(tags=["comments"])
 
 
-@router.get(
-    "/tasks/{task_id}/comments/changes",
-    response_model=ThreadChanges,
-    responses={204: {"description": "Nothing changed"}},
-)
+@router.get("/tasks/{task_id}/comments/changes")
 async def get_thread_changes(
     task_id: Id, since: Annotated[int, Query(ge=0)], runner: UserRunner
-) -> ThreadChanges | Response:
-    changes = await runner.read(thread.get_thread_changes, task_id, since)
-    return changes or Response(status_code=204)
+) -> ThreadChanges:
+    return await runner.read(thread.get_thread_changes, task_id, since)
 
 
 @router.get("/tasks/{task_id}/comments")

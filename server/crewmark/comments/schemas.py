@@ -8,6 +8,7 @@ from crewmark.media.schemas import MediaPath
 from crewmark.members.models import Role
 from crewmark.pagination import PageLimit
 from crewmark.schemas import ApiModel, Id, Instant, RoleTag, Text
+from crewmark.tasks.models import TaskEventKind
 
 MAX_TEXT_LENGTH = 2000
 MAX_PHOTO_COUNT = 4
@@ -91,6 +92,20 @@ class CommentResponse(ApiModel):
     deleted_at: datetime | None
 
 
+class TimelineEvent(ApiModel):
+    """A TaskEvent. Its `sequence` is comparable with a comment's."""
+
+    id: str
+    sequence: int
+    kind: TaskEventKind
+    actor_id: str | None
+    actor_name: str | None
+    text: str
+    photo_path: str | None
+    occurred_at: datetime
+    received_at: datetime
+
+
 class ThreadReader(ThreadPerson):
     read_sequence: int
 
@@ -99,6 +114,7 @@ class ThreadChanges(ApiModel):
     """Comments and events, oldest first, and the thread's state at `revision`."""
 
     items: list[CommentResponse]
+    events: list[TimelineEvent]
     revision: int
     comment_count: int
     readers: list[ThreadReader]

@@ -4,7 +4,6 @@ from collections.abc import Sequence
 
 from sqlalchemy import bindparam, update
 
-from crewmark.comments.handover import list_handover_targets
 from crewmark.comments.models import Comment, CommentThread, ReactionKind
 from crewmark.comments.participation import get_or_create_participant
 from crewmark.comments.recipients import build_deliveries, notify_added_mentions
@@ -65,8 +64,6 @@ def create_comment(context: RequestContext, task_id: str, body: CommentCreate) -
         attach_media(context, member, path, MediaKind.PHOTO, record_id=comment.id, task_id=task.id)
     change_comment_count(context, task.id, 1)
     get_or_create_participant(context, task.id, member.id).has_commented = True
-    if comment.pin_to_next_instance:
-        advance_handover_revisions(context, task)
     create_notifications(context, build_deliveries(context, task, roster, member, comment))
     return build_comment_response(context, comment)
 
@@ -78,8 +75,6 @@ def update_comment(
     if comment.author_id != member.id:
         raise ForbiddenError("Only the author can edit a comment.")
     refuse_deleted_comment(comment)
-    if comment.pin_to_next_instance or body.pin_to_next_instance:
-        advance_handover_revisions(context, task)
     comment.revision = task.advance_revision()
     is_text_changed = body.text != comment.text
     roster = list_roster(context, task.location_id)
@@ -97,8 +92,6 @@ def delete_comment(context: RequestContext, comment_id: str) -> None:
         raise ForbiddenError("Only the author or a manager can delete a comment.")
     if comment.deleted_at:
         return
-    if comment.pin_to_next_instance:
-        advance_handover_revisions(context, task)
     comment.revision = task.advance_revision()
     comment.deleted_at = context.now
     comment.text = ""
@@ -119,7 +112,10 @@ def set_reaction(
     member_ids = comment.reactions.get(kind, [])
     if (member.id in member_ids) != is_selected:
         other_ids = [id_ for id_ in member_ids if id_ != member.id]
-        reactions = {**comment.reactions, kind: [*other_ids, member.id] if is_selected else other_ids}
+        reactions = {
+            **comment.reactions,
+            kind: [*other_ids, member.id] if is_selected else other_ids,
+        }
         comment.reactions = {key: ids for key, ids in reactions.items() if ids}
         comment.revision = task.advance_revision()
     return build_comment_response(context, comment)
@@ -157,9 +153,3 @@ def apply_content(comment: Comment, body: CommentUpdate, viewers: Sequence[Roste
 def change_comment_count(context: RequestContext, task_id: str, change: int) -> None:
     if not context.session.scalar(COUNT_UPDATE, {"id": task_id, "change": change}):
         context.insert(CommentThread(task_id=task_id, comment_count=change))
-
-
-def advance_handover_revisions(context: RequestContext, task: TaskInstance) -> None:
-    """Make the open threads that show the pinned comments of `task` load them again."""
-    for target in list_handover_targets(context, task):
-        target.advance_revision()

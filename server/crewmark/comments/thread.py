@@ -13,15 +13,17 @@ from crewmark.comments.schemas import (
     ThreadChanges,
     ThreadPage,
     ThreadReader,
+    TimelineEvent,
 )
 from crewmark.context import CurrentMember, RequestContext
 from crewmark.errors import ConflictError
 from crewmark.members.models import Membership
-from crewmark.tasks.models import TaskInstance
+from crewmark.tasks.models import TaskEvent, TaskInstance
 from crewmark.tasks.visibility import require_task
 
 # A revision changes one comment or adds one event, so this bounds the size of a response.
 MAX_REVISION_GAP = 500
+MAX_EVENT_COUNT = MAX_REVISION_GAP
 MAX_PINNED_COUNT = 20
 
 COMMENT_COLUMNS = select(Comment.__table__)
@@ -37,6 +39,21 @@ PINNED_QUERY = (
     COMMENT_COLUMNS.where(IS_HANDED_OVER)
     .order_by(Comment.created_at.desc(), Comment.sequence.desc())
     .limit(MAX_PINNED_COUNT)
+)
+EVENT_QUERY = (
+    select(
+        TaskEvent.__table__,
+        TaskEvent.revision.label("sequence"),
+        Membership.display_name.label("actor_name"),
+    )
+    .outerjoin_from(TaskEvent, Membership)
+    .where(
+        TaskEvent.task_id == bindparam("task_id"),
+        TaskEvent.revision > bindparam("after"),
+        TaskEvent.revision < bindparam("before"),
+    )
+    .order_by(TaskEvent.revision.desc())
+    .limit(MAX_EVENT_COUNT)
 )
 COUNT_QUERY = select(CommentThread.comment_count).where(
     CommentThread.task_id == bindparam("task_id")
@@ -61,22 +78,32 @@ def get_thread_page(context: RequestContext, task_id: str, query: CommentPageQue
         PAGE_QUERY, {"task_id": task.id, "before": before, "limit": query.limit + 1}
     ).all()
     comments = rows[: query.limit][::-1]
-    has_older = len(rows) > query.limit
-    changes = build_changes(context, task, member, comments)
-    return ThreadPage(**dict(changes), next_cursor=str(comments[0].sequence) if has_older else None)
+    after = comments[0].sequence if len(rows) > query.limit else 0
+    events = list_events(context, task.id, after, before)
+    changes = build_changes(context, task, member, comments, events)
+    return ThreadPage(**dict(changes), next_cursor=str(after) if after else None)
 
 
-def get_thread_changes(context: RequestContext, task_id: str, since: int) -> ThreadChanges | None:
-    """Return None if the thread is still at revision `since`."""
+def get_thread_changes(context: RequestContext, task_id: str, since: int) -> ThreadChanges:
     task, member = require_task(context, task_id)
     if since == task.revision:
-        return None
+        return build_changes(context, task, member, [], [])
     if not 0 < task.revision - since <= MAX_REVISION_GAP:
         message = f"since {since} is not within {MAX_REVISION_GAP} of revision {task.revision}."
         raise ConflictError("revision_expired", message)
     rows = context.session.execute(CHANGES_QUERY, {"task_id": task.id, "since": since})
     # Sorted here: ORDER BY would make SQLite prefer the sequence index and read the whole thread.
-    return build_changes(context, task, member, sorted(rows, key=lambda row: row.sequence))
+    comments = sorted(rows, key=lambda row: row.sequence)
+    events = list_events(context, task.id, since, task.revision + 1)
+    return build_changes(context, task, member, comments, events)
+
+
+def list_events(
+    context: RequestContext, task_id: str, after: int, before: int
+) -> list[TimelineEvent]:
+    parameters = {"task_id": task_id, "after": after, "before": before}
+    rows = context.session.execute(EVENT_QUERY, parameters).all()
+    return [TimelineEvent.model_validate(row) for row in reversed(rows)]
 
 
 def build_changes(
@@ -84,14 +111,16 @@ def build_changes(
     task: TaskInstance,
     member: CurrentMember,
     comments: Sequence[CommentRow],
+    events: list[TimelineEvent],
 ) -> ThreadChanges:
     participants = context.session.execute(PARTICIPANT_QUERY, {"task_id": task.id}).all()
     return ThreadChanges(
         items=build_comment_responses(context, comments),
+        events=events,
         revision=task.revision,
         comment_count=context.session.scalar(COUNT_QUERY, {"task_id": task.id}) or 0,
         readers=[ThreadReader.model_validate(row) for row in participants if row.read_sequence],
-        pinned=list_pinned_comments(context, task),
+        pinned=list_pinned_comments(context, task) if task.is_recurring else [],
         muted=any(row.is_muted for row in participants if row.id == member.id),
     )
 

@@ -1,12 +1,12 @@
 import pytest
 
-from tests.comments.factories import create_daily_tasks
+from tests.tasks.factories import DAILY, create_template, list_instance_ids
 
 
 @pytest.fixture
 def task_ids(site, manager):
     """The instances of a daily task for baristas, which `manager` created."""
-    return create_daily_tasks(site, manager)
+    return list_instance_ids(site, create_template(site, manager, recurrence=DAILY)["id"])
 
 
 @pytest.fixture

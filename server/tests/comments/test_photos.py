@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 from sqlalchemy import delete, func, select
 
@@ -70,13 +68,15 @@ def test_deleting_a_comment_keeps_a_photo_that_another_uses(server, staff, baris
     assert list_statuses(path, barista) == [200]
 
 
-def test_only_unattached_photos_are_deleted_after_90_days(server, clock, site, staff, task_id, path):
+def test_only_unattached_photos_are_deleted_after_90_days(
+    server, clock, site, staff, task_id, path
+):
     create_comment(staff, task_id, photoPaths=[path])
     upload_photo(staff, site)
-    clock.advance(timedelta(days=89))
+    clock.advance(days=89)
     server.run_jobs()
     assert len(list_stored_files(server)) == 2
-    clock.advance(timedelta(days=1))
+    clock.advance(days=1)
     server.run_jobs()
     assert list_stored_files(server) == [path]
 

@@ -3,6 +3,7 @@ import pytest
 from crewmark.tasks.models import TaskInstance
 from tests.comments.factories import create_comment, get_changes, get_thread, list_texts, update_row
 from tests.support.server import read_error, read_json
+from tests.tasks.factories import complete_task
 
 
 def test_pages_run_from_the_newest_and_are_stable_for_equal_timestamps(staff, task_id):
@@ -30,7 +31,8 @@ def test_refuses_an_invalid_page(staff, task_id, query):
 
 def test_a_poll_is_empty_while_nothing_changes(staff, task_id):
     create_comment(staff, task_id)
-    assert get_changes(staff, task_id, get_thread(staff, task_id)["revision"]).status_code == 204
+    revision = get_thread(staff, task_id)["revision"]
+    assert read_json(get_changes(staff, task_id, revision))["items"] == []
 
 
 def test_a_poll_returns_only_what_changed(staff, barista, task_id):
@@ -45,7 +47,24 @@ def test_a_poll_returns_only_what_changed(staff, barista, task_id):
     changes = read_json(get_changes(staff, task_id, revision))
     assert list_texts(changes["items"]) == ["Liked", "Edited", "", "New"]
     assert changes["commentCount"] == 4
-    assert get_changes(staff, task_id, changes["revision"]).status_code == 204
+
+
+def test_each_event_is_on_one_page_and_never_in_items(staff, task_id):
+    create_comment(staff, task_id, "Before")
+    complete_task(staff, task_id)
+    create_comment(staff, task_id, "After")
+    newest = get_thread(staff, task_id, limit=1)
+    oldest = get_thread(staff, task_id, limit=1, cursor=newest["nextCursor"])
+    [event] = oldest["events"] + newest["events"]
+    assert (event["kind"], event["actorName"]) == ("completed", staff.name)
+    assert oldest["items"][0]["sequence"] < event["sequence"] < newest["items"][0]["sequence"]
+
+
+def test_a_poll_returns_new_events(staff, barista, task_id):
+    revision = get_thread(staff, task_id)["revision"]
+    complete_task(barista, task_id)
+    changes = read_json(get_changes(staff, task_id, revision))
+    assert ([event["kind"] for event in changes["events"]], changes["items"]) == (["completed"], [])
 
 
 @pytest.mark.parametrize("since", [99, 601, 10**30])
