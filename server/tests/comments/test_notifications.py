@@ -15,7 +15,7 @@ def list_pushed(push_sender, task_id):
     """Returns those of the given people who were pushed about a comment, once for each push."""
 
     def list_pushed_people(*people):
-        user_ids = [push.user_id for push in push_sender.messages if "targetId" in push.data]
+        user_ids = [push.user_id for push in push_sender.sent if "targetId" in push.data]
         return [person for person in people for _ in range(user_ids.count(person.user_id))]
 
     return list_pushed_people
