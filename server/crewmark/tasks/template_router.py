@@ -4,7 +4,8 @@ from fastapi import APIRouter, Query
 
 from crewmark.pagination import Page
 from crewmark.schemas import Id
-from crewmark.tasks import template_queries, templates
+from crewmark.tasks import supervision, template_queries, templates
+from crewmark.tasks.schemas import TaskReasonRequest
 from crewmark.tasks.template_schemas import (
     TaskTemplateCreate,
     TaskTemplateQuery,
@@ -40,3 +41,8 @@ async def update_task_template(
     template_id: Id, body: TaskTemplateUpdate, runner: UserRunner
 ) -> TaskTemplateResponse:
     return await runner.write(templates.update_template, template_id, body)
+
+
+@router.post("/{template_id}/skip-overdue", status_code=204)
+async def skip_overdue_tasks(template_id: Id, body: TaskReasonRequest, runner: UserRunner) -> None:
+    await runner.write(supervision.skip_overdue_tasks, template_id, body.reason)

@@ -19,8 +19,11 @@ class AssigneeScope:
     member_ids: set[str]
     role_keys: set[str]
 
+    def covers(self, assignee_id: str | None, role_key: str | None) -> bool:
+        return assignee_id in self.member_ids or role_key in self.role_keys
+
     def includes(self, task: TaskContent) -> bool:
-        return task.assignee_id in self.member_ids or task.assignee_role_key in self.role_keys
+        return self.covers(task.assignee_id, task.assignee_role_key)
 
     def build_filter(self) -> ColumnElement[bool]:
         return or_(

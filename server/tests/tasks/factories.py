@@ -3,7 +3,7 @@
 from sqlalchemy import select
 
 from crewmark.orm import generate_id
-from crewmark.tasks.models import TaskInstance
+from crewmark.tasks.models import TaskEvent, TaskInstance
 from tests.support.server import read_json
 
 TODAY = "2027-01-11"
@@ -54,3 +54,38 @@ def create_checklist(site, required=("Flush", "Dial in"), optional=("Top up",)):
 
 def complete_task(person, task_id, **fields):
     return person.post(f"/tasks/{task_id}/complete", json={"id": generate_id(), **fields})
+
+
+def get_task(person, task_id):
+    return read_json(person.get(f"/tasks/{task_id}"))
+
+
+def list_tasks(person, site, day=None):
+    params = {"locationId": site.location_id} | ({"day": day} if day else {})
+    return read_json(person.get("/tasks", params=params))["items"]
+
+
+def check_item(person, task_id, index=0, checked=True, **fields):
+    item_id = get_task(person, task_id)["checklistItems"][index]["id"]
+    return person.put(f"/tasks/{task_id}/items/{item_id}", json={"checked": checked, **fields})
+
+
+def edit_template(site, template, **fields):
+    return read_json(site.owner.patch(f"/task-templates/{template['id']}", json=fields))
+
+
+def list_events(site, task_id):
+    statement = select(TaskEvent).where(TaskEvent.task_id == task_id).order_by(TaskEvent.revision)
+    return site.server.write(lambda context: context.session.scalars(statement).all())
+
+
+def list_event_kinds(site, task_id):
+    return [event.kind for event in list_events(site, task_id)]
+
+
+def list_notifications(person):
+    return read_json(person.get("/notifications"))["items"]
+
+
+def put_photo(person, task_id, path):
+    return person.put(f"/tasks/{task_id}/photo", json={"photoPath": path})
