@@ -1,6 +1,6 @@
 """The demo business's task templates, and what happened to them on particular days."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from crewmark.tasks.models import CheckKind, RecurrenceType
 from crewmark.tasks.template_schemas import Recurrence
@@ -19,7 +19,7 @@ class TaskPlan:
     role_tag: str | None = None
     machine_name: str | None = None
     description: str = ""
-    recurrence: Recurrence = DAILY
+    recurrence: Recurrence = field(default_factory=lambda: DAILY)
     checklist_name: str = ""
     required_items: tuple[str, ...] = ()
     optional_items: tuple[str, ...] = ()
