@@ -118,6 +118,28 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_locations_business_id"), ["business_id"], unique=False)
 
     op.create_table(
+        "cached_translations",
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("source_hash", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_cached_translations_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "location_id", "language", "source_hash", name=op.f("pk_cached_translations")
+        ),
+    )
+    with op.batch_alter_table("cached_translations", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_cached_translations_created_at"), ["created_at"], unique=False
+        )
+
+    op.create_table(
         "checklists",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("location_id", sa.Text(), nullable=False),
@@ -572,6 +594,76 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "questions",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("asker_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "answered",
+                "escalated",
+                "resolved",
+                name="questionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("quotation", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("related_procedure_ids", sa.JSON(), nullable=False),
+        sa.Column("assigned_manager_id", sa.Text(), nullable=True),
+        sa.Column("reply", sa.Text(), nullable=True),
+        sa.Column("replied_by", sa.Text(), nullable=True),
+        sa.Column("replied_at", sa.DateTime(), nullable=True),
+        sa.Column("saved_procedure_id", sa.Text(), nullable=True),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asker_id"], ["memberships.id"], name=op.f("fk_questions_asker_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["assigned_manager_id"],
+            ["memberships.id"],
+            name=op.f("fk_questions_assigned_manager_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_questions_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["replied_by"],
+            ["memberships.id"],
+            name=op.f("fk_questions_replied_by"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["saved_procedure_id"],
+            ["procedures.id"],
+            name=op.f("fk_questions_saved_procedure_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
+    )
+    with op.batch_alter_table("questions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_questions_asker_id_created_at"), ["asker_id", "created_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_questions_location_id_status_created_at"),
+            ["location_id", "status", "created_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_questions_saved_procedure_id"), ["saved_procedure_id"], unique=False
+        )
+
+    op.create_table(
         "shift_events",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("shift_id", sa.Text(), nullable=False),
@@ -736,6 +828,40 @@ def upgrade() -> None:
             batch_op.f("ix_task_instances_location_id_status_business_day"),
             ["location_id", "status", "business_day"],
             unique=False,
+        )
+
+    op.create_table(
+        "translation_requests",
+        sa.Column("procedure_id", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("asker_id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["asker_id"],
+            ["memberships.id"],
+            name=op.f("fk_translation_requests_asker_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_translation_requests_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["procedure_id"],
+            ["procedures.id"],
+            name=op.f("fk_translation_requests_procedure_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "procedure_id", "language", "asker_id", name=op.f("pk_translation_requests")
+        ),
+    )
+    with op.batch_alter_table("translation_requests", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_translation_requests_location_id"), ["location_id"], unique=False
         )
 
     op.create_table(

@@ -1,0 +1,41 @@
+from crewmark.context import CurrentMember, TransactionContext
+from crewmark.members.models import Role
+from crewmark.members.roster import list_managers
+from crewmark.notifications.messages import NotificationContent
+from crewmark.notifications.models import NotificationKind
+from crewmark.notifications.outbox import notify_members
+from crewmark.questions.models import Question, QuestionStatus
+from crewmark.shifts.presence import get_on_shift_member_ids
+
+
+def choose_manager_id(context: TransactionContext, asker: CurrentMember) -> str:
+    """Return the manager on shift, else the first manager, else the owner.
+
+    An owner who is on shift comes before a manager who is not. The asker comes last.
+    """
+    on_shift_ids = get_on_shift_member_ids(context, asker.location_id)
+    # The roster is in the order of joining, and `min` returns the first of equal entries.
+    return min(
+        list_managers(context, asker.location_id),
+        key=lambda entry: (
+            entry.id == asker.id,
+            entry.id not in on_shift_ids,
+            entry.role == Role.OWNER,
+        ),
+    ).id
+
+
+def send_to_manager(context: TransactionContext, question: Question, asker: CurrentMember) -> None:
+    question.status = QuestionStatus.ESCALATED
+    question.assigned_manager_id = choose_manager_id(context, asker)
+    notify_members(
+        context,
+        [question.assigned_manager_id],
+        NotificationContent(
+            kind=NotificationKind.QUESTION_ESCALATED,
+            location_id=question.location_id,
+            actor_name=asker.display_name,
+            body=question.text,
+            target_id=question.id,
+        ),
+    )

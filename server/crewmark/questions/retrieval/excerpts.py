@@ -1,0 +1,44 @@
+"""Chooses the part of a procedure to quote, and the blocks to highlight in it."""
+
+from dataclasses import dataclass
+
+from crewmark.questions.retrieval.blocks import Block, find_section
+from crewmark.questions.retrieval.documents import Document
+from crewmark.questions.retrieval.query import Query
+
+MAXIMUM_WHOLE_PROCEDURE_LENGTH = 3000
+_MINIMUM_HIGHLIGHT_WEIGHT = 0.3
+_MINIMUM_SHARE_OF_BEST_BLOCK = 0.8
+
+
+@dataclass(frozen=True)
+class Excerpt:
+    blocks: list[Block]
+    highlighted_indexes: set[int]
+    is_whole_procedure: bool
+
+
+def select_excerpt(query: Query, document: Document) -> Excerpt:
+    """Return all of `document`, or of a long one the whole section that matches best."""
+    passage = max(document.passages, key=query.score_passage)
+    indexes = range(len(document.blocks))
+    if sum(len(block.markdown) for block in document.blocks) > MAXIMUM_WHOLE_PROCEDURE_LENGTH:
+        best_section = find_section(document.blocks, min(passage.terms_by_block_index))
+        # A question that only repeats the title is about the whole procedure.
+        if any(
+            word.get_match_quality(passage.terms - document.title_terms) for word in query.words
+        ):
+            indexes = best_section
+    # Words of the title are about every step, so they single out none.
+    details = Query([w for w in query.words if not w.get_match_quality(passage.title_terms)])
+    weights = {
+        index: query.compute_matched_weight(terms)
+        for index, terms in passage.terms_by_block_index.items()
+        if details.compute_matched_weight(terms) >= _MINIMUM_HIGHLIGHT_WEIGHT
+    }
+    threshold = _MINIMUM_SHARE_OF_BEST_BLOCK * max(weights.values(), default=0)
+    return Excerpt(
+        blocks=document.blocks[indexes.start : indexes.stop],
+        highlighted_indexes={i - indexes.start for i in weights if weights[i] >= threshold},
+        is_whole_procedure=len(indexes) == len(document.blocks),
+    )

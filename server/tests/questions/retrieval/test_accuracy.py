@@ -1,0 +1,23 @@
+import pytest
+
+from benchmarks.retrieval import TUNING_HANDBOOK_NAMES, score_handbook
+
+
+@pytest.fixture(scope="module")
+def scores():
+    return {name: score_handbook(name) for name in TUNING_HANDBOOK_NAMES}
+
+
+@pytest.mark.parametrize("name", TUNING_HANDBOOK_NAMES)
+def test_most_covered_questions_cite_the_right_procedure(scores, name):
+    assert scores[name].right_count >= 0.85 * scores[name].covered_count
+
+
+@pytest.mark.parametrize("name", TUNING_HANDBOOK_NAMES)
+def test_no_covered_question_cites_a_wrong_procedure(scores, name):
+    assert scores[name].wrong_count == 0
+
+
+def test_few_uncovered_questions_are_answered(scores):
+    answered_count = sum(score.answered_uncovered_count for score in scores.values())
+    assert answered_count <= 0.08 * sum(score.uncovered_count for score in scores.values())
