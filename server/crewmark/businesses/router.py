@@ -2,12 +2,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from crewmark.businesses import plans, service
+from crewmark.businesses import overview, plans, service
 from crewmark.businesses.schemas import (
     BusinessCreate,
     BusinessResponse,
     BusinessUpdate,
     LocationCreate,
+    LocationOverview,
     LocationResponse,
     LocationUpdate,
     PlanUsage,
@@ -44,6 +45,11 @@ async def delete_business(
 @router.get("/businesses/{business_id}/usage")
 async def get_plan_usage(business_id: Id, runner: UserRunner) -> PlanUsage:
     return await runner.read(plans.get_plan_usage, business_id)
+
+
+@router.get("/businesses/{business_id}/overview")
+async def get_overview(business_id: Id, runner: UserRunner) -> Page[LocationOverview]:
+    return await runner.read(overview.get_overview, business_id)
 
 
 @router.post("/locations", status_code=201)

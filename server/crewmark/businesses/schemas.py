@@ -1,3 +1,4 @@
+from datetime import date
 from functools import cache
 from typing import Annotated, Self
 from zoneinfo import available_timezones
@@ -94,3 +95,16 @@ class PlanUsage(ApiModel):
     plan: Plan
     staff_limit: int
     active_people_count: int
+
+
+class LocationOverview(ApiModel):
+    location_id: str
+    name: str
+    business_day: date
+    on_shift_names: list[str]
+    task_count: int = Field(description="The day's tasks, without the skipped ones.")
+    done_task_count: int
+    overdue_task_count: int
+    review_shift_count: int
+    temperature_fail_count: int
+    open_question_count: int

@@ -3,6 +3,7 @@
 from sqlalchemy import or_, select, update
 
 from crewmark.auth.models import User
+from crewmark.businesses.models import Location
 from crewmark.businesses.plans import require_seat
 from crewmark.context import RequestContext
 from crewmark.errors import ConflictError, UnprocessableError
@@ -13,15 +14,18 @@ from crewmark.members.enrollment import (
     release_ownership,
 )
 from crewmark.members.models import Invite, InviteStatus, MemberKind, Membership, Role
+from crewmark.shifts.closing import close_deactivated_member_shifts
 
 
-def revoke_member_invites(context: RequestContext, membership: Membership) -> None:
-    """Revoke the pending invites that the member sent, and those sent to them at the location."""
+def revoke_member_invites(
+    context: RequestContext, membership: Membership, business_id: str
+) -> None:
+    """Revoke the pending invites that the member sent, and those sent to them in the business."""
     email = select(User.email).where(User.id == membership.user_id).scalar_subquery()
     context.session.execute(
         update(Invite)
         .where(
-            Invite.location_id == membership.location_id,
+            Invite.location_id.in_(select(Location.id).where(Location.business_id == business_id)),
             Invite.status == InviteStatus.PENDING,
             or_(Invite.inviter_id == membership.id, Invite.email == email),
         )
@@ -55,7 +59,7 @@ def demote_member(
     for affected_membership in affected:
         affected_membership.role = role
         # An invite must not outlive the authority that issued it.
-        revoke_member_invites(context, affected_membership)
+        revoke_member_invites(context, affected_membership, business_id)
 
 
 def deactivate_member(
@@ -70,13 +74,14 @@ def deactivate_member(
         affected = list(list_business_memberships(context, membership, business_id))
     for affected_membership in affected:
         if affected_membership.active:
-            end_membership(context, affected_membership)
+            end_membership(context, affected_membership, business_id)
 
 
-def end_membership(context: RequestContext, membership: Membership) -> None:
+def end_membership(context: RequestContext, membership: Membership, business_id: str) -> None:
     membership.active = False
     membership.deactivated_at = context.now
-    revoke_member_invites(context, membership)
+    close_deactivated_member_shifts(context, [membership.id])
+    revoke_member_invites(context, membership, business_id)
 
 
 def reactivate_member(context: RequestContext, membership: Membership, business_id: str) -> None:

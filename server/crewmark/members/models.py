@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewmark.orm import ClientRecord, LocationId, MembershipId
@@ -49,8 +49,9 @@ class Membership(ClientRecord):
 
 class Invite(ClientRecord):
     __tablename__ = "invites"
+    __table_args__ = (Index(None, "location_id", "status", "expires_at"),)
 
-    location_id: Mapped[LocationId] = mapped_column(index=True)
+    location_id: Mapped[LocationId]
     inviter_id: Mapped[MembershipId]
     role: Mapped[Role]
     role_tags: Mapped[list[str]]

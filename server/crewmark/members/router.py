@@ -2,10 +2,11 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from crewmark.members import machines, service
+from crewmark.members import detail, machines, service
 from crewmark.members.invite_router import router as invite_router
 from crewmark.members.schemas import (
     MemberCreate,
+    MemberDetail,
     MemberLocationCreate,
     MemberResponse,
     MemberUpdate,
@@ -27,6 +28,11 @@ async def list_members(
 @router.post("/members", status_code=201)
 async def create_member(body: MemberCreate, runner: UserRunner) -> MemberResponse:
     return await runner.write(machines.create_machine, body)
+
+
+@router.get("/members/{member_id}")
+async def get_member(member_id: Id, runner: UserRunner) -> MemberDetail:
+    return await runner.read(detail.get_member_detail, member_id)
 
 
 @router.patch("/members/{member_id}")

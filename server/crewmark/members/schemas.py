@@ -38,6 +38,17 @@ class MemberResponse(ApiModel):
     on_shift: bool = Field(False, description="Staff are told only about their own shift.")
 
 
+class UnassignedTask(ApiModel):
+    template_id: str
+    title: str
+
+
+class MemberDetail(MemberResponse):
+    email: str | None
+    active_location_ids: list[str] = Field(description="Among those that the caller manages.")
+    unassigned_tasks: list[UnassignedTask]
+
+
 class MemberCreate(ApiModel):
     id: Id
     location_id: Id

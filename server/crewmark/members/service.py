@@ -1,7 +1,7 @@
 from sqlalchemy import bindparam, select
 
 from crewmark.context import RequestContext
-from crewmark.errors import ConflictError
+from crewmark.errors import ConflictError, NotFoundError
 from crewmark.members.access import (
     require_manager,
     require_member,
@@ -105,7 +105,7 @@ def add_member_to_location(
     source = require_membership(context, member_id)
     business_id = require_role_authority(context, source.location_id, source.role).business_id
     if require_manager(context, request.location_id).business_id != business_id:
-        raise ConflictError("different_business", "locationId belongs to another business.")
+        raise NotFoundError("Location")
     if not source.active or not source.user_id:
         raise ConflictError("member_inactive", "Only an active person can join another location.")
     membership = find_membership(context, source.user_id, request.location_id)
