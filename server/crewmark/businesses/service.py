@@ -18,6 +18,7 @@ from crewmark.idempotency import find_replayed_record
 from crewmark.members.access import require_business_member, require_business_owner, require_owner
 from crewmark.members.enrollment import enroll_person, list_owners
 from crewmark.members.models import Membership, Role
+from crewmark.tasks.generation import reapply_templates
 
 MAX_LOCATION_COUNT = 200
 
@@ -102,6 +103,9 @@ def update_location(
 ) -> LocationResponse:
     require_owner(context, location_id)
     location = context.session.get_one(Location, location_id)
+    previous_calendar = location.calendar
     for field, value in request.model_dump(exclude_none=True).items():
         setattr(location, field, value)
+    if location.calendar != previous_calendar:
+        reapply_templates(context, location_id)
     return LocationResponse.model_validate(location)

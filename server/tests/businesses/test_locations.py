@@ -4,6 +4,7 @@ from crewmark.businesses import service
 from crewmark.orm import generate_id
 from tests.members.factories import get_roles_by_location_id
 from tests.support.server import read_error, read_json
+from tests.tasks.factories import create_task
 
 
 def post_location(person, site, **fields):
@@ -86,3 +87,11 @@ def test_invalid_location_settings_are_refused(site, owner, fields):
     response = owner.patch(f"/locations/{site.location_id}", json=fields)
 
     assert read_error(response) == (422, "validation_failed")
+
+
+def test_new_time_zone_moves_the_due_time_of_future_tasks(site, owner):
+    task_id = create_task(site, startDate="2027-01-12", dueTime="15:00")
+
+    read_json(owner.patch(f"/locations/{site.location_id}", json={"timezone": "Europe/London"}))
+
+    assert read_json(owner.get(f"/tasks/{task_id}"))["dueAt"] == "2027-01-12T15:00:00Z"
