@@ -1,3 +1,31 @@
-export const texts = {};
+export const texts = {
+  title: "All locations",
+  overview: {
+    totals: { onShift: "On shift", tasksDone: "Tasks done", overdue: "Overdue" },
+    current: "Selected",
+    onShift: "On shift: {{names}}",
+    nobodyOnShift: "Nobody is on shift",
+    tasksDone_one: "{{done}} of {{count}} task done",
+    tasksDone_other: "{{done}} of {{count}} tasks done",
+    noTasks: "No tasks today",
+    allClear: "Nothing needs attention",
+    temperatureFailCount_one: "{{count}} temperature fail",
+    temperatureFailCount_other: "{{count}} temperature fails",
+    overdueTaskCount_one: "{{count}} task overdue",
+    overdueTaskCount_other: "{{count}} tasks overdue",
+    reviewShiftCount_one: "{{count}} shift to review",
+    reviewShiftCount_other: "{{count}} shifts to review",
+    openQuestionCount_one: "{{count}} open question",
+    openQuestionCount_other: "{{count}} open questions",
+  },
+  add: {
+    title: "Add a location",
+    message: "It gets its own team, tasks and records. You'll set its zone next.",
+    name: "Location name",
+    added: "Location added",
+  },
+};
 
-export const errors = {};
+export const errors = {
+  too_many_locations: "A business can have {{limit}} locations at most.",
+};
