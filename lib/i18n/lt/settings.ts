@@ -94,8 +94,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     keptTitle: "Kas lieka",
     keptText:
       "Jūsų pamainos, užduotys, komentarai ir matavimai lieka įmonei su jūsų rodomu vardu, nes jų reikia darbo užmokesčiui ir patikrinimams.",
-    soleOwner:
-      "Savininko teises turite tik jūs. Pirmiausia jas perduokite arba ištrinkite įmonę.",
+    soleOwner: "Savininko teises turite tik jūs. Pirmiausia jas perduokite arba ištrinkite įmonę.",
     handOver: "Perduoti savininko teises",
     handOverHint: "Komandoje pasirinkite žmogų ir suteikite jam savininko vaidmenį.",
     blocked: "Pirmiausia perduokite arba ištrinkite įmonę.",

@@ -272,7 +272,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
     )
     with op.batch_alter_table("invites", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_invites_location_id"), ["location_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_invites_location_id_status_expires_at"),
+            ["location_id", "status", "expires_at"],
+            unique=False,
+        )
 
     op.create_table(
         "media",
