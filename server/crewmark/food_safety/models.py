@@ -4,7 +4,10 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewmark.orm import ClientRecord, LocationId, MembershipId, Record, TaskInstanceId
-from crewmark.tasks.models import CheckKind
+from crewmark.tasks.models import CheckKind, TaskInstance
+
+# The check history pages through this index.
+Index(None, TaskInstance.location_id, TaskInstance.check_kind, TaskInstance.due_at)
 
 
 class TempLog(ClientRecord):

@@ -829,6 +829,11 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(
+            batch_op.f("ix_task_instances_location_id_check_kind_due_at"),
+            ["location_id", "check_kind", "due_at"],
+            unique=False,
+        )
+        batch_op.create_index(
             batch_op.f("ix_task_instances_location_id_status_business_day"),
             ["location_id", "status", "business_day"],
             unique=False,
