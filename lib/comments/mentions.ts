@@ -108,7 +108,9 @@ export function findMentions(text: string, mentions: Mention[]): MentionMatch[] 
 export function resolveMentions(text: string, mentions: Mention[]): MentionFields {
   const found = findMentions(text, mentions).map((match) => match.mention);
   const listUnique = (kind: Mention["kind"]) => [
-    ...new Map(found.filter((item) => item.kind === kind).map((item) => [item.value, item])).values(),
+    ...new Map(
+      found.filter((item) => item.kind === kind).map((item) => [item.value, item]),
+    ).values(),
   ];
   const people = listUnique("person");
   return {

@@ -11,7 +11,8 @@ export const texts = {
   permission: {
     title: "Crewmark can't use the camera",
     denied: "Allow the camera to take a photo, or choose one from your library.",
-    blocked: "Turn on the camera for Crewmark in your phone's settings, or choose a photo you have.",
+    blocked:
+      "Turn on the camera for Crewmark in your phone's settings, or choose a photo you have.",
     allow: "Allow camera",
   },
 };

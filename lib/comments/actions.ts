@@ -1,0 +1,32 @@
+import type { DisplayComment } from "./timeline";
+
+export type CommentAction =
+  | "reply"
+  | "copy"
+  | "showReactions"
+  | "pin"
+  | "unpin"
+  | "edit"
+  | "delete"
+  | "retry"
+  | "editAndResend"
+  | "remove";
+
+export type ThreadPermissions = { isManager: boolean; isRecurring: boolean };
+
+/** What the user can do with a comment, in the order of the menu. */
+export function listCommentActions(
+  comment: DisplayComment,
+  { isManager, isRecurring }: ThreadPermissions,
+): CommentAction[] {
+  if (comment.deletedAt) return [];
+  if (comment.delivery?.status === "rejected") return ["retry", "editAndResend", "copy", "remove"];
+  if (comment.delivery) return ["copy", "remove"];
+
+  const actions: CommentAction[] = ["reply", "copy"];
+  if (comment.reactions.length > 0) actions.push("showReactions");
+  if (comment.isOwn && isRecurring) actions.push(comment.pinToNextInstance ? "unpin" : "pin");
+  if (comment.isOwn) actions.push("edit");
+  if (comment.isOwn || isManager) actions.push("delete");
+  return actions;
+}
