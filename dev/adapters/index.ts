@@ -11,7 +11,7 @@ import { createFakeLocation } from "./location";
 import { createFakeNetwork } from "./network";
 import { createFakePhotos } from "./photos";
 import { createFakePush } from "./push";
-import { createDeviceStore, type DeviceStore } from "./state";
+import { createDeviceStore, recordSettingsOpen, type DeviceStore } from "./state";
 import { createFakeSecureStorage, createMemoryStorage, type KeyValueStorage } from "./storage";
 
 export { createTextFile } from "./base64";
@@ -50,8 +50,7 @@ export function createFakeAdapters({
     MapView: hasMap ? FakeMapView : null,
     DateTimePicker: FakeDateTimePicker,
     dateTimePickerPresentation: "inline",
-    openSettings: async () =>
-      store.setState((state) => ({ settingsOpenCount: state.settingsOpenCount + 1 })),
+    openSettings: () => recordSettingsOpen(store),
   };
   return { adapters, controls: { ...createDeviceControls(store), ...pushControls } };
 }

@@ -1,7 +1,7 @@
 import type { LocationAdapter } from "@/lib/adapters/types";
 
 import { promptForPermission } from "./permissions";
-import type { DeviceStore } from "./state";
+import { recordSettingsOpen, type DeviceStore } from "./state";
 
 const FIX_INTERVAL_MS = 5000;
 const APPROXIMATE_ACCURACY_M = 3000;
@@ -15,6 +15,7 @@ export function createFakeLocation(store: DeviceStore): LocationAdapter {
     getPermission: async () => store.getState().permissions.location,
     requestPermission: async () => promptForPermission(store, "location"),
     areServicesEnabled: async () => store.getState().areLocationServicesEnabled,
+    openServicesSettings: () => recordSettingsOpen(store),
 
     watchPosition(onFix, onError) {
       function reportFix() {

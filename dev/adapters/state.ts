@@ -66,6 +66,10 @@ export function createDeviceStore(initialState: Partial<DeviceState> = {}): Devi
   }));
 }
 
+export async function recordSettingsOpen(store: DeviceStore): Promise<void> {
+  store.setState((state) => ({ settingsOpenCount: state.settingsOpenCount + 1 }));
+}
+
 /** Returns the point that lies `eastM` and `northM` from `origin`, on a flat local map. */
 export function offsetCoordinates(origin: Coordinates, eastM: number, northM: number): Coordinates {
   return {

@@ -43,6 +43,8 @@ export type LocationAdapter = {
   getPermission(): Promise<LocationPermissionStatus>;
   requestPermission(): Promise<LocationPermissionStatus>;
   areServicesEnabled(): Promise<boolean>;
+  /** Opens the location switch on Android. iOS can open only this app's settings. */
+  openServicesSettings(): Promise<void>;
   /** Watches at high accuracy. There is no timeout, and the first fix can be an old one. */
   watchPosition(onFix: (fix: PositionFix) => void, onError: (error: Error) => void): Unsubscribe;
 };

@@ -1,4 +1,5 @@
 import * as Location from "expo-location";
+import { Linking, Platform } from "react-native";
 
 import type { LocationAdapter, LocationPermissionStatus, PositionFix } from "../types";
 import { toPermissionStatus } from "./permissions";
@@ -8,6 +9,8 @@ const WATCH_OPTIONS: Location.LocationOptions = {
   // A person who stands still needs fresh fixes too: the server refuses old ones.
   distanceInterval: 0,
   timeInterval: 1000,
+  // Android's dialog backgrounds the app, which restarts the watch and shows the dialog again.
+  mayShowUserSettingsDialog: false,
 };
 
 export const location: LocationAdapter = {
@@ -15,6 +18,10 @@ export const location: LocationAdapter = {
   requestPermission: async () =>
     toLocationPermission(await Location.requestForegroundPermissionsAsync()),
   areServicesEnabled: () => Location.hasServicesEnabledAsync(),
+  openServicesSettings: () =>
+    Platform.OS === "android"
+      ? Linking.sendIntent("android.settings.LOCATION_SOURCE_SETTINGS")
+      : Linking.openSettings(),
 
   watchPosition(onFix, onError) {
     let isActive = true;

@@ -1,6 +1,7 @@
 import { Accuracy } from "expo-location";
 import NativeLocation from "expo-location/build/ExpoLocation";
 import { setImmediate as flushPromises } from "node:timers/promises";
+import { Linking, Platform } from "react-native";
 
 import { location } from "@/lib/adapters/device/location";
 
@@ -57,6 +58,16 @@ test("the watch asks for high accuracy, also while standing still", () => {
 
   expect(options.accuracy).toBeGreaterThanOrEqual(Accuracy.High);
   expect(options.distanceInterval).toBe(0);
+});
+
+test("the watch opens no system dialog", () => {
+  expect(startWatch().options.mayShowUserSettingsDialog).toBe(false);
+});
+
+test("the location switch opens on Android, and the app's settings on iOS", async () => {
+  await location.openServicesSettings();
+
+  expect(Platform.OS === "android" ? Linking.sendIntent : Linking.openSettings).toHaveBeenCalled();
 });
 
 test("a fix carries its accuracy, timestamp and mocked flag", () => {
