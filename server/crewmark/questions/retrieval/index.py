@@ -12,7 +12,7 @@ from crewmark.questions.retrieval.tokens import tokenize
 from crewmark.questions.retrieval.words import split_words
 
 MINIMUM_ANSWER_SCORE = 1.2
-MINIMUM_LEAD_RATIO = 1.2
+MINIMUM_LEAD_RATIO = 1.25
 MINIMUM_RELATED_SCORE = 0.6
 MAXIMUM_RELATED_COUNT = 3
 

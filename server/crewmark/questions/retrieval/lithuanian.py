@@ -18,6 +18,7 @@ _SUFFIX_PATTERN = re.compile(
     (?: [aeiouy]
       | (?<=[aeiouy]) (?: [cjkmnstv] | ms | nt | nc | ng | sk | sn | st | dam | dav )
       | (?<=e) l
+      | (?<=i) z
       | (?<=y) b
     )*
     """,

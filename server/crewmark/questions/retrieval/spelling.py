@@ -2,18 +2,24 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
+from itertools import pairwise
 
 from rapidfuzz import process
-from rapidfuzz.distance import OSA
+from rapidfuzz.distance import OSA, Levenshtein
 
 from crewmark.questions.retrieval.glossary import load_glossary
 from crewmark.questions.retrieval.words import FUNCTION_WORDS, stem_word
 
 _MINIMUM_LENGTH = 3
 _MINIMUM_STEM_LENGTH = 5
-# In a shorter word one other letter usually makes another word: "wine", "wire".
 _MINIMUM_SUBSTITUTION_LENGTH = 6
 _MINIMUM_TWO_ERROR_LENGTH = 9
+_KEYBOARD_LINES = "qwertyuiop asdfghjkl zxcvbnm qaz wsx edc rfv tgb yhn ujm ik ol"
+# Letters that sound alike, then neighbors on the keyboard.
+_SIMILAR_KEYS = (
+    *("aeiouy", "cksxz", "bp", "dt", "gk", "vw", "ij"),
+    *(left + right for line in _KEYBOARD_LINES.split() for left, right in pairwise(line)),
+)
 
 
 class SpellingCorrector:
@@ -55,6 +61,17 @@ class SpellingCorrector:
 
 
 def _is_plausible_error(word: str, correction: str) -> bool:
-    if len(word) >= _MINIMUM_SUBSTITUTION_LENGTH or set(word) == set(correction):
+    """Tell a typing error from another word that happens to be close, as "wire" is to "wine"."""
+    # Letters that are swapped, doubled or not doubled.
+    if set(word) == set(correction):
         return True
-    return len(word) > _MINIMUM_LENGTH and len(word) < len(correction)
+    if len(word) < _MINIMUM_SUBSTITUTION_LENGTH:
+        return _MINIMUM_LENGTH < len(word) < len(correction)
+    return all(
+        any(
+            word[edit.src_pos] in keys and correction[edit.dest_pos] in keys
+            for keys in _SIMILAR_KEYS
+        )
+        for edit in Levenshtein.editops(word, correction)
+        if edit.tag == "replace"
+    )

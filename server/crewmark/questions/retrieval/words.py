@@ -11,12 +11,14 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 STEMMER_ALGORITHMS = {"en": "english", "lt": "lithuanian"}
 
 _WORD_PATTERN = re.compile(r"[^\W\d_]+|\d+")
+# The glossary has these words in both languages.
+_SYMBOL_WORDS = str.maketrans({"°": " celsius ", "€": " eur ", "%": " percent "})
 _COMBINING_MARK_PATTERN = re.compile(r"[\u0300-\u036f]")
 
 
 def split_words(text: str) -> list[str]:
     """Return the words of `text` in lower case, without diacritics."""
-    decomposed = unicodedata.normalize("NFKD", text).casefold()
+    decomposed = unicodedata.normalize("NFKD", text).casefold().translate(_SYMBOL_WORDS)
     return _WORD_PATTERN.findall(_COMBINING_MARK_PATTERN.sub("", decomposed))
 
 
