@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { App } from "@/app/App";
 import { createFakeAdapters, type FakeControls } from "@/dev/adapters";
 
 import { deviceStore } from "./device-store";
@@ -13,7 +14,7 @@ declare global {
   }
 }
 
-const { apiUrl, hasMap, hasFrame, statusBarTime } = previewOptions;
+const { apiUrl, hasMap, hasFrame, showsGallery, statusBarTime } = previewOptions;
 
 function createPreviewAdapters() {
   const { adapters, controls } = createFakeAdapters({
@@ -38,7 +39,7 @@ export function PhonePage() {
   const [adapters] = useState(createPreviewAdapters);
   return (
     <>
-      <GalleryPage adapters={adapters} />
+      {showsGallery ? <GalleryPage adapters={adapters} /> : <App adapters={adapters} />}
       {hasFrame && <SystemBars time={statusBarTime} />}
     </>
   );

@@ -1,3 +1,64 @@
-export const texts = {};
+export const texts = {
+  tagline: "Who is on shift, what needs doing, and how it is done.",
+  signIn: "Sign in",
+  email: "Email",
+  emailPlaceholder: "name@example.com",
+  sendCode: "Email me a code",
+  noPassword: "No password. New here? Start the same way.",
+  language: "Language",
+  unreachable: "Can't sign in, try again",
+  tooManyAttempts: "Too many attempts. Try again in {{minutes}} min.",
+  sessionExpired: "You were signed out. Sign in again, and any unsent changes will be sent.",
+  inviteWaiting: "Sign in first, then your invite opens.",
+  code: {
+    title: "Check your email",
+    message: "We sent a 6-digit code to {{email}}. It works for 10 minutes.",
+    label: "Code",
+    changeEmail: "Change email",
+    resend: "Send a new code",
+    resendIn: "New code in {{seconds}} s",
+    resent: "New code sent",
+  },
+  name: {
+    title: "What's your name?",
+    label: "Full name",
+    hint: "Your team sees it on tasks, comments and timesheets.",
+  },
+  welcome: {
+    firstTitle: "Find your team",
+    firstMessage: "Join with the code from your manager, or set up your own business.",
+    pickerTitle: "Where are you working?",
+    pickerMessage: "You can switch any time, at the top of the screen.",
+    elsewhere: "Somewhere else",
+    join: "Join with a code",
+    joinHint: "Your manager has invited you",
+    create: "Create business",
+    createHint: "Free for up to 10 people",
+  },
+  createBusiness: {
+    name: "Business name",
+    namePlaceholder: "Linden Coffee",
+    locationName: "First location",
+    locationPlaceholder: "Old Town café",
+    locationHint: "Where people clock in. You can add more later.",
+    timezone: "Time zone",
+    language: "Team language",
+    languageHint: "Used for invites. Everyone can still choose their own.",
+    next: "Next, you'll put it on the map.",
+    action: "Create and continue",
+  },
+  signOut: {
+    title: "Sign out?",
+    message: "You'll need a new email code to sign in again.",
+    unsent_one: "{{count}} change hasn't been sent yet. If you sign out now, it will be lost.",
+    unsent_other:
+      "{{count}} changes haven't been sent yet. If you sign out now, they will be lost.",
+    action: "Sign out",
+    discardAction: "Discard and sign out",
+  },
+};
 
-export const errors = {};
+export const errors = {
+  invalid_code: "Wrong or expired code",
+  mail_unavailable: "The email couldn't be sent. Try again in a moment.",
+};

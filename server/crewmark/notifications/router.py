@@ -40,3 +40,8 @@ async def mark_notification_read(notification_id: Id, runner: UserRunner) -> Non
 @router.put("/me/device", status_code=204)
 async def register_device(body: DeviceRegistration, runner: UserRunner) -> None:
     await runner.write(service.register_device, body)
+
+
+@router.delete("/me/device", status_code=204)
+async def unregister_device(runner: UserRunner) -> None:
+    await runner.write(service.unregister_device)

@@ -85,3 +85,7 @@ def register_device(context: RequestContext, request: DeviceRegistration) -> Non
         delete(Device).where(or_(Device.token == request.token, Device.session_id == session_id))
     )
     context.insert(Device(token=request.token, platform=request.platform, session_id=session_id))
+
+
+def unregister_device(context: RequestContext) -> None:
+    context.session.execute(delete(Device).where(Device.session_id == context.user.session_id))

@@ -1,0 +1,33 @@
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
+import { ToastProvider } from "@/components/ui/ToastProvider";
+import { AdaptersProvider } from "@/lib/adapters/context";
+import type { Adapters } from "@/lib/adapters/types";
+
+import { SessionGate } from "./SessionGate";
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ adapters }: { adapters: Adapters }) {
+  return (
+    <AdaptersProvider adapters={adapters}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <StatusBar style="dark" />
+            <ToastProvider>
+              <ErrorBoundary>
+                <SessionGate />
+              </ErrorBoundary>
+            </ToastProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </AdaptersProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import { CommentThreadScreen } from "./CommentThreadScreen";
+
+export const commentScreens = {
+  CommentThread: CommentThreadScreen,
+};

@@ -1,0 +1,5 @@
+import { LocationSettingsScreen } from "./LocationSettingsScreen";
+
+export const geofenceScreens = {
+  LocationSettings: LocationSettingsScreen,
+};

@@ -1,0 +1,7 @@
+import { AllLocationsScreen } from "./AllLocationsScreen";
+import { ModulesScreen } from "./ModulesScreen";
+
+export const locationScreens = {
+  AllLocations: AllLocationsScreen,
+  Modules: ModulesScreen,
+};

@@ -1,0 +1,7 @@
+import { TaskEditorScreen } from "./TaskEditorScreen";
+import { ChecklistsScreen } from "./ChecklistsScreen";
+
+export const taskPlanningScreens = {
+  TaskEditor: TaskEditorScreen,
+  Checklists: ChecklistsScreen,
+};

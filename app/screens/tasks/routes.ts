@@ -1,0 +1,5 @@
+import { TaskDetailScreen } from "./TaskDetailScreen";
+
+export const taskScreens = {
+  TaskDetail: TaskDetailScreen,
+};

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "@/components/ui/ListRow";
+import { OptionSheet } from "@/components/ui/OptionSheet";
+import { useTimezones } from "@/hooks/auth/use-create-business";
+
+type TimezoneRowProps = { value: string; onChange: (timezone: string) => void };
+
+function getCityName(timezone: string): string {
+  return timezone.slice(timezone.lastIndexOf("/") + 1).replaceAll("_", " ");
+}
+
+export function TimezoneRow({ value, onChange }: TimezoneRowProps) {
+  const { t } = useTranslation();
+  const timezones = useTimezones();
+  const [isSheetVisible, setSheetVisible] = useState(false);
+  const otherTimezones = (timezones.data ?? []).filter((timezone) => timezone !== value);
+  const options = [value, ...otherTimezones].map((timezone) => ({
+    value: timezone,
+    label: getCityName(timezone),
+    subtitle: timezone,
+  }));
+
+  return (
+    <>
+      <ListRow
+        icon="globe"
+        title={t("auth.createBusiness.timezone")}
+        value={getCityName(value)}
+        onPress={() => setSheetVisible(true)}
+      />
+      <OptionSheet
+        searchable
+        visible={isSheetVisible}
+        onClose={() => setSheetVisible(false)}
+        title={t("auth.createBusiness.timezone")}
+        options={options}
+        value={value}
+        onSelect={onChange}
+      />
+    </>
+  );
+}

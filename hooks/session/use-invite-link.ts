@@ -1,0 +1,36 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useCallback, useEffect, useState } from "react";
+import { Linking } from "react-native";
+
+const STORAGE_KEY = "crewmark.pending-invite-code";
+const INVITE_LINK_PATTERN = /^crewmark:\/\/join\/([\w-]+)/i;
+
+export type PendingInvite = { code: string | null; clear: () => void };
+
+/** The code of a tapped invite link. It is stored: signing in means leaving for the mail app. */
+export function useInviteLink(): PendingInvite {
+  const [code, setCode] = useState<string | null>(null);
+
+  useEffect(() => {
+    function receiveUrl(url: string | null) {
+      const linkCode = url?.match(INVITE_LINK_PATTERN)?.[1];
+      if (!linkCode) return;
+      setCode(linkCode);
+      AsyncStorage.setItem(STORAGE_KEY, linkCode).catch(console.warn);
+    }
+    async function restoreCode() {
+      setCode(await AsyncStorage.getItem(STORAGE_KEY));
+      receiveUrl(await Linking.getInitialURL());
+    }
+    restoreCode().catch(console.warn);
+    const subscription = Linking.addEventListener("url", ({ url }) => receiveUrl(url));
+    return () => subscription.remove();
+  }, []);
+
+  const clear = useCallback(() => {
+    setCode(null);
+    AsyncStorage.removeItem(STORAGE_KEY).catch(console.warn);
+  }, []);
+
+  return { code, clear };
+}

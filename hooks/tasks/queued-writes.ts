@@ -1,0 +1,3 @@
+import type { QueuedWrite } from "@/lib/offline-queue/types";
+
+export const taskWrites: QueuedWrite[] = [];
