@@ -67,7 +67,7 @@ def format_cell(cell: Cell, language: str) -> str:
     if isinstance(cell, LocalizedText):
         return cell.format(language)
     if isinstance(cell, datetime):
-        return f"{cell.date()} {cell.hour:02}:{cell.minute:02}"
+        return cell.replace(tzinfo=None).isoformat(" ", "minutes")
     if isinstance(cell, Decimal):
         return f"{cell:f}".replace(".", ",") if language == "lt" else f"{cell:f}"
     return str(cell)

@@ -12,7 +12,6 @@ from crewmark.reports.compliance_export import build_compliance_csv, build_compl
 from crewmark.reports.csv_writer import write_csv
 from crewmark.reports.document import CsvTable, PdfContent
 from crewmark.reports.hours_export import build_hours_csv, build_hours_pdf
-from crewmark.reports.pdf_writer import write_pdf
 from crewmark.reports.scope import ReportScope
 from crewmark.reports.tasks_export import build_tasks_csv, build_tasks_pdf
 from crewmark.reports.worker import ReportBuilder
@@ -28,6 +27,9 @@ class Export:
         return write_csv(self.build_table(session, scope), scope.language)
 
     def build_pdf(self, session: Session, scope: ReportScope) -> bytes:
+        # Deferred, so that only a worker that writes a PDF loads ReportLab and the fonts.
+        from crewmark.reports.pdf_writer import write_pdf
+
         return write_pdf(scope.translate(self.title), self.build_content(session, scope), scope)
 
     def get_file_stem(self, scope: ReportScope) -> str:

@@ -17,6 +17,7 @@ TOTAL = LocalizedText("Total", "Iš viso")
 YES = LocalizedText("Yes", "Taip")
 CREATED = LocalizedText("Created {time} by {name}", "Sukurta {time}, parengė {name}")
 NO_RECORDS = LocalizedText("There are no records for this period.", "Šio laikotarpio įrašų nėra.")
+CONTINUED = LocalizedText("{title} (continued)", "{title} (tęsinys)")
 RECEIVED = LocalizedText("Received", "Gauta")
 
 HOURS_TITLE = LocalizedText("Hours report", "Darbo laiko ataskaita")

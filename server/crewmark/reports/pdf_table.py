@@ -9,7 +9,7 @@ from itertools import accumulate
 from typing import NamedTuple
 
 from reportlab.pdfbase.pdfmetrics import stringWidth
-from reportlab.platypus import Flowable
+from reportlab.platypus import Flowable, PageBreak
 
 from crewmark.reports.document import Section, format_cell
 from crewmark.reports.pdf_style import DIVIDER, HEADER_STYLE, ROW_STYLES, RowStyle, wrap_text
@@ -47,29 +47,40 @@ def lay_out_row(
 
 
 class RecordTable(Flowable):  # type: ignore[misc]
-    """Repeats `header` on each page."""
+    """On each further page, it draws `continuation` and repeats `header`."""
 
     def __init__(
-        self, columns: Sequence[ColumnLayout], header: RowLayout, rows: Sequence[RowLayout]
+        self,
+        columns: Sequence[ColumnLayout],
+        header: RowLayout,
+        rows: Sequence[RowLayout],
+        continuation: Flowable,
     ) -> None:
         super().__init__()
         self.columns = columns
         self.header = header
         self.rows = rows
+        self.continuation = continuation
         self.height = header.height + sum(row.height for row in rows)
 
     def wrap(self, available_width: float, available_height: float) -> tuple[float, float]:
         self.width = available_width
         return self.width, self.height
 
-    def split(self, available_width: float, available_height: float) -> list["RecordTable"]:
+    def split(self, available_width: float, available_height: float) -> list[Flowable]:
         height = self.header.height
         for index, row in enumerate(self.rows):
             height += row.height
             if height > available_height:
-                parts = (self.rows[:index], self.rows[index:]) if index else ()
-                return [RecordTable(self.columns, self.header, part) for part in parts]
+                return self._split_before(index) if index else []
         return [self]
+
+    def _split_before(self, index: int) -> list[Flowable]:
+        head, tail = (
+            RecordTable(self.columns, self.header, rows, self.continuation)
+            for rows in (self.rows[:index], self.rows[index:])
+        )
+        return [head, PageBreak(), self.continuation, tail]
 
     def draw(self) -> None:
         self.canv.setStrokeColor(DIVIDER)
@@ -98,7 +109,9 @@ class RecordTable(Flowable):  # type: ignore[misc]
         self.canv.drawText(text)
 
 
-def build_table(section: Section, width: float, language: str) -> RecordTable:
+def build_table(
+    section: Section, width: float, language: str, continuation: Flowable
+) -> RecordTable:
     total_weight = sum(column.weight for column in section.columns)
     widths = [width * column.weight / total_weight for column in section.columns]
     columns = [
@@ -120,4 +133,4 @@ def build_table(section: Section, width: float, language: str) -> RecordTable:
             [format_cell(cell, language) for cell in row.cells], ROW_STYLES[row.emphasis], columns
         )
     ]
-    return RecordTable(columns, header, rows)
+    return RecordTable(columns, header, rows, continuation)

@@ -42,7 +42,7 @@ from crewmark.reports.pdf_table import build_table
 from crewmark.reports.scope import ReportScope
 
 # The room that a section heading needs above the table's first row.
-HEADING_HEIGHT = 60
+HEADING_HEIGHT = 75
 
 
 def build_paragraph(
@@ -52,6 +52,12 @@ def build_paragraph(
         "", fontName=font, fontSize=font_size, leading=font_size * 1.35, textColor=color
     )
     return Paragraph(escape(normalize("NFC", text)), style)
+
+
+def build_heading(text: str) -> Paragraph:
+    heading = build_paragraph(text, 11.5, BRAND, BOLD_FONT)
+    heading.style.spaceAfter = 6
+    return heading
 
 
 def build_scope_table(scope: ReportScope) -> Table:
@@ -98,12 +104,12 @@ def build_statistics_table(statistics: Sequence[Statistic], language: str) -> Ta
 
 
 def build_section(section: Section, language: str) -> list[Flowable]:
-    table = build_table(section, BODY_WIDTH, language)
+    continuation = build_heading(labels.CONTINUED.format(language, title=section.title))
+    table = build_table(section, BODY_WIDTH, language, continuation)
     return [
         CondPageBreak(HEADING_HEIGHT + table.header.height + table.rows[0].height),
         Spacer(0, 18),
-        build_paragraph(section.title, 11.5, BRAND, BOLD_FONT),
-        Spacer(0, 6),
+        build_heading(section.title),
         table,
     ]
 

@@ -7,7 +7,6 @@ from crewmark.reports.hours import build_hours_response
 from crewmark.reports.schemas import ExportQuery, HoursReportQuery, HoursReportResponse
 from crewmark.reports.scope import ReportScope, resolve_scope
 from crewmark.reports.worker import build_report
-from crewmark.runtime import Runtime
 from crewmark.transactions import UserRunner
 
 MEDIA_TYPES = {"csv": "text/csv", "pdf": "application/pdf"}
@@ -19,10 +18,10 @@ router = APIRouter(tags=["reports"])
 
 
 async def build_file_response(
-    runtime: Runtime, export: Export, file_format: str, scope: ReportScope
+    runner: UserRunner, export: Export, file_format: str, scope: ReportScope
 ) -> Response:
     builder = export.build_csv if file_format == "csv" else export.build_pdf
-    content = await build_report(runtime, builder, scope)
+    content = await build_report(runner.runtime.settings.database_url, builder, scope)
     file_name = f"{export.get_file_stem(scope)}.{file_format}"
     headers = {
         "Content-Disposition": f'attachment; filename="{file_name}"',
@@ -37,8 +36,9 @@ async def get_hours_report(
 ) -> HoursReportResponse | Response:
     scope = await runner.read(resolve_scope, query, query.membership_id)
     if query.format == "json":
-        return await build_report(runner.runtime, build_hours_response, scope)
-    return await build_file_response(runner.runtime, HOURS_EXPORT, query.format, scope)
+        database_url = runner.runtime.settings.database_url
+        return await build_report(database_url, build_hours_response, scope)
+    return await build_file_response(runner, HOURS_EXPORT, query.format, scope)
 
 
 @router.get("/reports/tasks", response_class=Response, responses=FILE_RESPONSES)
@@ -46,7 +46,7 @@ async def export_task_report(
     query: Annotated[ExportQuery, Query()], runner: UserRunner
 ) -> Response:
     scope = await runner.read(resolve_scope, query)
-    return await build_file_response(runner.runtime, TASKS_EXPORT, query.format, scope)
+    return await build_file_response(runner, TASKS_EXPORT, query.format, scope)
 
 
 @router.get("/reports/compliance", response_class=Response, responses=FILE_RESPONSES)
@@ -54,4 +54,4 @@ async def export_compliance_report(
     query: Annotated[ExportQuery, Query()], runner: UserRunner
 ) -> Response:
     scope = await runner.read(resolve_scope, query)
-    return await build_file_response(runner.runtime, COMPLIANCE_EXPORT, query.format, scope)
+    return await build_file_response(runner, COMPLIANCE_EXPORT, query.format, scope)

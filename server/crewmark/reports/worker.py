@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 
 from crewmark.database import Database
 from crewmark.reports.scope import ReportScope
-from crewmark.runtime import Runtime
 
 ResultT = TypeVar("ResultT")
 ReportBuilder = Callable[[Session, ReportScope], ResultT]
@@ -28,9 +27,9 @@ def run_builder(database_url: str, builder: ReportBuilder[ResultT], scope: Repor
 
 
 async def build_report(
-    runtime: Runtime, builder: ReportBuilder[ResultT], scope: ReportScope
+    database_url: str, builder: ReportBuilder[ResultT], scope: ReportScope
 ) -> ResultT:
     """Run `builder`, which must be picklable, in one read transaction of a worker process."""
     return await to_process.run_sync(
-        run_builder, runtime.settings.database_url, builder, scope, limiter=REPORT_LIMITER
+        run_builder, database_url, builder, scope, limiter=REPORT_LIMITER
     )

@@ -81,6 +81,10 @@ def test_a_long_note_wraps_within_the_margins(note):
     assert max(letter["x1"] for letter in letters) <= RIGHT_EDGE
 
 
+def test_a_continued_table_repeats_its_title():
+    assert "Fridge (continued)" in read_pdf_pages(render_notes(["cold"] * 50))[1]
+
+
 def test_a_failed_row_is_highlighted():
     expected = pytest.approx(ROW_STYLES[Emphasis.DANGER].background.rgb(), abs=0.001)
     with pdfplumber.open(BytesIO(render_notes(["warm"], Emphasis.DANGER))) as pdf:
