@@ -1,7 +1,7 @@
-import type { components } from "@/lib/api/schema";
+import type { Schemas } from "@/lib/api/types";
 
-export type PlanUsage = components["schemas"]["PlanUsage"];
-export type Module = components["schemas"]["Module"];
+export type PlanUsage = Schemas["PlanUsage"];
+export type Module = Schemas["Module"];
 
 /** A lowered plan removes nobody, so usage can exceed the limit. */
 export function isAtStaffLimit({ activePeopleCount, staffLimit }: PlanUsage): boolean {

@@ -7,11 +7,11 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconText } from "@/components/ui/IconText";
 import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
-import type { components } from "@/lib/api/schema";
+import type { Schemas } from "@/lib/api/types";
 import { formatDay, formatNameList, getFirstName } from "@/lib/format";
 import { colors, spacing, type Tone } from "@/lib/theme";
 
-export type LocationOverview = components["schemas"]["LocationOverview"];
+export type LocationOverview = Schemas["LocationOverview"];
 
 /** Most urgent first: the first one present colors the card. */
 const ALERTS = [

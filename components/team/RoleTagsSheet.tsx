@@ -1,15 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useController, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Banner } from "@/components/ui/Banner";
-import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
-import { useSheetSubmission } from "@/hooks/use-sheet-submission";
-import { roleTagsSchema } from "@/lib/team/role-tags";
+import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
+import { collectRoleTags, roleTagsSchema } from "@/lib/team/role-tags";
 
-import { RoleTagsField } from "./RoleTagsField";
+import { FormRoleTagsField } from "./FormRoleTagsField";
 
 const formSchema = z.object({ roleTags: roleTagsSchema });
 
@@ -17,45 +14,26 @@ type RoleTagsSheetProps = {
   visible: boolean;
   onClose: () => void;
   roleTags: string[];
-  suggestions: readonly string[];
   onSave: (roleTags: string[]) => Promise<unknown>;
 };
 
-export function RoleTagsSheet({
-  visible,
-  onClose,
-  roleTags,
-  suggestions,
-  onSave,
-}: RoleTagsSheetProps) {
+export function RoleTagsSheet({ roleTags, onSave, ...sheetProps }: RoleTagsSheetProps) {
   const { t } = useTranslation();
-  const { submit, isSubmitting, errorText, sheetProps } = useSheetSubmission(onClose, undefined);
-  const { control, handleSubmit } = useForm({
+  const { control, trigger, getValues } = useForm({
+    mode: "onChange",
     values: { roleTags: { selected: roleTags, draft: "" } },
     resolver: zodResolver(formSchema),
   });
-  const { field, fieldState } = useController({ control, name: "roleTags" });
-  const save = handleSubmit((values) => submit(() => onSave(values.roleTags)));
-
   return (
-    <Sheet
+    <ConfirmSheet
       {...sheetProps}
-      visible={visible}
       title={t("team.roleTags.title")}
-      footer={
-        <>
-          {errorText && <Banner tone="danger" message={errorText} />}
-          <Button label={t("common.save")} loading={isSubmitting} onPress={save} />
-        </>
-      }
+      confirmLabel={t("common.save")}
+      cancelLabel={null}
+      validate={() => trigger()}
+      onConfirm={() => onSave(collectRoleTags(getValues("roleTags")))}
     >
-      <RoleTagsField
-        value={field.value}
-        onChange={field.onChange}
-        error={fieldState.error?.message}
-        suggestions={suggestions}
-        hint={t("team.roleTags.hint")}
-      />
-    </Sheet>
+      <FormRoleTagsField control={control} name="roleTags" hint={t("team.roleTags.hint")} />
+    </ConfirmSheet>
   );
 }

@@ -2,8 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { useCallback, useEffect, useState } from "react";
 import { Linking } from "react-native";
 
+import { parseJoinLink } from "@/lib/team/invites";
+
 const STORAGE_KEY = "crewmark.pending-invite-code";
-const INVITE_LINK_PATTERN = /^crewmark:\/\/join\/([\w-]+)/i;
 
 export type PendingInvite = { code: string | null; clear: () => void };
 
@@ -13,7 +14,7 @@ export function useInviteLink(): PendingInvite {
 
   useEffect(() => {
     function receiveUrl(url: string | null) {
-      const linkCode = url?.match(INVITE_LINK_PATTERN)?.[1];
+      const linkCode = url && parseJoinLink(url);
       if (!linkCode) return;
       setCode(linkCode);
       AsyncStorage.setItem(STORAGE_KEY, linkCode).catch(console.warn);

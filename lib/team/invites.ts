@@ -1,7 +1,7 @@
-import type { components } from "@/lib/api/schema";
+import type { Schemas } from "@/lib/api/types";
 
-export type Invite = components["schemas"]["InviteResponse"];
-export type InvitePreview = components["schemas"]["InvitePreview"];
+export type Invite = Schemas["InviteResponse"];
+export type InvitePreview = Schemas["InvitePreview"];
 
 export const INVITE_CODE_LENGTH = 8;
 

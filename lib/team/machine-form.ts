@@ -1,13 +1,12 @@
 import { z } from "zod";
 
+import { MAX_NAME_LENGTH } from "@/lib/api/limits";
 import { formatNumber } from "@/lib/format";
 import { i18n } from "@/lib/i18n";
 import { parseTemperature, type TemperatureLimits, temperatureSchema } from "@/lib/temperature";
 import { createRequiredTextSchema } from "@/lib/text-schema";
 
 import { roleTagsSchema } from "./role-tags";
-
-const MAX_NAME_LENGTH = 100;
 
 const limitsSchema = z
   .object({ minC: temperatureSchema, maxC: temperatureSchema })

@@ -1,10 +1,10 @@
-import type { components } from "@/lib/api/schema";
+import type { Schemas } from "@/lib/api/types";
 import { i18n } from "@/lib/i18n";
 import type { TemperatureLimits } from "@/lib/temperature";
 import { matchesQuery } from "@/lib/text";
 
-export type Member = components["schemas"]["MemberResponse"];
-export type MemberDetail = components["schemas"]["MemberDetail"];
+export type Member = Schemas["MemberResponse"];
+export type MemberDetail = Schemas["MemberDetail"];
 export type Role = Member["role"];
 export type MachineKind = Exclude<Member["kind"], "person">;
 
@@ -13,6 +13,10 @@ export const ROLES = ["staff", "manager", "owner"] as const satisfies Role[];
 /** Mirrors the server: an owner manages everyone, and a manager manages staff and machines. */
 export function canManageMember(actorRole: Role, member: Pick<Member, "role">): boolean {
   return actorRole === "owner" || (actorRole === "manager" && member.role === "staff");
+}
+
+export function hasDeletedAccount({ kind, userId }: Member): boolean {
+  return kind === "person" && userId === null;
 }
 
 /** Returns "Staff · Barista, Cleaner", or for a machine "Robot · Cleaner". */

@@ -1,10 +1,10 @@
 import { z } from "zod";
 
+import { MAX_ROLE_TAG_LENGTH } from "@/lib/api/limits";
 import { i18n } from "@/lib/i18n";
 import { countCodePoints, splitWords } from "@/lib/text";
 
 const MAX_ROLE_TAG_COUNT = 20;
-const MAX_ROLE_TAG_LENGTH = 40;
 
 /** The chosen tags, and text that was typed but not added yet. */
 export type RoleTagsInput = { selected: string[]; draft: string };

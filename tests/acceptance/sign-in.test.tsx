@@ -125,5 +125,5 @@ test("an invite link survives a restart and sign-in", async () => {
   await phone.launch();
   await fillField("Code", await requestCode("staff@example.com"));
 
-  expect(await screen.findByText("Join")).toBeVisible();
+  expect(await screen.findByDisplayValue("ABCD2345")).toBeVisible();
 });

@@ -1,7 +1,9 @@
+import { AddLocationScreen } from "./AddLocationScreen";
 import { AllLocationsScreen } from "./AllLocationsScreen";
 import { ModulesScreen } from "./ModulesScreen";
 
 export const locationScreens = {
   AllLocations: AllLocationsScreen,
+  AddLocation: AddLocationScreen,
   Modules: ModulesScreen,
 };

@@ -1,6 +1,63 @@
-import { LocationHeader } from "@/components/navigation/LocationHeader";
-import { Screen } from "@/components/ui/Screen";
+import type { StaticScreenProps } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
-export function TeamScreen() {
-  return <Screen header={<LocationHeader title="Team" />} />;
+import { LocationHeader } from "@/components/navigation/LocationHeader";
+import { AddMemberSheet } from "@/components/team/AddMemberSheet";
+import { MembersView } from "@/components/team/MembersView";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useTeam } from "@/hooks/team/use-team";
+import { spacing } from "@/lib/theme";
+
+const TEAM_VIEWS = ["attendance", "members"] as const;
+
+type TeamView = (typeof TEAM_VIEWS)[number];
+
+export function TeamScreen({ route }: StaticScreenProps<{ view?: TeamView } | undefined>) {
+  const { t } = useTranslation();
+  const team = useTeam();
+  const [chosenView, setChosenView] = useState(route.params?.view);
+  const [isAddSheetVisible, setAddSheetVisible] = useState(false);
+  const view = chosenView ?? (team.members.data?.length === 1 ? "members" : "attendance");
+  const showsMembers = view === "members";
+
+  function openAddSheet() {
+    // Keeps this view once the location has a second member.
+    setChosenView("members");
+    setAddSheetVisible(true);
+  }
+
+  return (
+    <Screen
+      scroll={showsMembers}
+      padded={showsMembers}
+      onRefresh={team.refetch}
+      header={
+        <>
+          <LocationHeader title={t("team.title")} />
+          <View style={styles.views}>
+            <SegmentedControl
+              options={TEAM_VIEWS.map((value) => ({ value, label: t(`team.${value}`) }))}
+              value={view}
+              onChange={setChosenView}
+            />
+          </View>
+        </>
+      }
+      footer={
+        showsMembers &&
+        !team.isEmpty && <Button label={t("team.add.title")} icon="plus" onPress={openAddSheet} />
+      }
+    >
+      {showsMembers ? <MembersView team={team} onAdd={openAddSheet} /> : null}
+      <AddMemberSheet visible={isAddSheetVisible} onClose={() => setAddSheetVisible(false)} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  views: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

@@ -20,9 +20,8 @@ export const texts = {
   },
   add: {
     title: "Add a location",
-    message: "It gets its own team, tasks and records. You'll set its zone next.",
+    nameHint: "It gets its own team, tasks and records.",
     name: "Location name",
-    added: "Location added",
   },
 };
 

@@ -26,12 +26,12 @@ export const texts = {
       description: "Routine checks with a signed record.",
     },
   },
-  freeModuleRule: "The free plan has one module at a time.",
+  oneAtATime: "One at a time",
   recordsKept:
     "Modules apply to every location. Switching one off hides it, and its records can still be exported.",
   swapTitle: "Switch to “{{name}}”?",
   swapMessage:
-    "The free plan has one module at a time, so “{{current}}” will be switched off. Its records can still be exported.",
+    "The free plan has one module at a time, so the current one will be switched off. Its records can still be exported.",
   swap: "Switch module",
 };
 

@@ -33,9 +33,8 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   },
   add: {
     title: "Pridėti padalinį",
-    message: "Jis turės savo komandą, užduotis ir įrašus. Kitame žingsnyje nustatysite jo zoną.",
+    nameHint: "Jis turės savo komandą, užduotis ir įrašus.",
     name: "Padalinio pavadinimas",
-    added: "Padalinys pridėtas",
   },
 };
 

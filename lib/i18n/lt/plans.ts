@@ -30,12 +30,12 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
       description: "Reguliarios patikros su patvirtintais įrašais.",
     },
   },
-  freeModuleRule: "Nemokamame plane vienu metu veikia vienas modulis.",
+  oneAtATime: "Vienu metu – vienas",
   recordsKept:
     "Moduliai galioja visiems padaliniams. Išjungtas modulis paslepiamas, bet jo įrašus galima eksportuoti.",
   swapTitle: "Įjungti modulį „{{name}}“?",
   swapMessage:
-    "Nemokamame plane vienu metu veikia vienas modulis, todėl modulis „{{current}}“ bus išjungtas. Jo įrašus ir toliau galėsite eksportuoti.",
+    "Nemokamame plane vienu metu veikia vienas modulis, todėl dabartinis bus išjungtas. Jo įrašus ir toliau galėsite eksportuoti.",
   swap: "Pakeisti modulį",
 };
 

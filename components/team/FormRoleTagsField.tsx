@@ -1,9 +1,16 @@
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
+import { useRoleTags } from "@/hooks/team/use-members";
 import {
   collectRoleTags,
   deduplicateRoleTags,
@@ -12,17 +19,23 @@ import {
 } from "@/lib/team/role-tags";
 import { spacing } from "@/lib/theme";
 
-type RoleTagsFieldProps = {
-  value: RoleTagsInput;
-  onChange: (value: RoleTagsInput) => void;
-  /** The tags in use at the location. */
-  suggestions: readonly string[];
+type FormRoleTagsFieldProps<Values extends FieldValues, Output> = {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, RoleTagsInput>;
   hint: string;
-  error?: string;
 };
 
-export function RoleTagsField({ value, onChange, suggestions, hint, error }: RoleTagsFieldProps) {
+/** Offers the tags in use at the location, and takes new ones. Validate with `roleTagsSchema`. */
+export function FormRoleTagsField<Values extends FieldValues, Output>({
+  control,
+  name,
+  hint,
+}: FormRoleTagsFieldProps<Values, Output>) {
   const { t } = useTranslation();
+  const suggestions = useRoleTags();
+  const { field, fieldState } = useController({ control, name });
+  const value: RoleTagsInput = field.value;
+  const onChange: (value: RoleTagsInput) => void = field.onChange;
   const selectedKeys = value.selected.map(getRoleTagKey);
   const roleTags = deduplicateRoleTags([...suggestions, ...value.selected]);
 
@@ -56,7 +69,7 @@ export function RoleTagsField({ value, onChange, suggestions, hint, error }: Rol
         label={t("team.roleTags.newTag")}
         placeholder={t("team.roleTags.placeholder")}
         hint={hint}
-        error={error}
+        error={fieldState.error?.message}
         value={value.draft}
         onChangeText={(draft) => onChange({ ...value, draft })}
         onSubmitEditing={addDraft}
