@@ -14,4 +14,38 @@ test.describe("the preview in a wide window", () => {
       .poll(() => phone.evaluate(() => window.deviceControls?.getState().isOnline))
       .toBe(false);
   });
+
+  test("a test login signs the phone in", async ({ page, t, server, language }) => {
+    const manager = await server.signIn("manager@example.com");
+    await manager.patch("/me", { locale: language });
+
+    await page.getByRole("button", { name: "Manager, Old Town" }).click();
+
+    await expect(
+      page.frameLocator("iframe").getByRole("tab", { name: t("navigation.tabs.More") }),
+    ).toBeVisible();
+  });
+});
+
+test("a new install shows sign-in", async ({ page, t, openApp }) => {
+  await openApp();
+
+  await expect(page.getByRole("button", { name: t("auth.sendCode") })).toBeVisible();
+});
+
+test("the session and the device's state survive a restart", async ({
+  page,
+  t,
+  signIn,
+  device,
+}) => {
+  const moreTab = page.getByRole("tab", { name: t("navigation.tabs.More") });
+  await signIn("staff@example.com");
+  await expect(moreTab).toBeVisible();
+  await device.setAccuracy(150);
+
+  await page.reload();
+
+  await expect(moreTab).toBeVisible();
+  expect(await device.getState()).toMatchObject({ accuracyM: 150 });
 });
