@@ -7,6 +7,7 @@ import { useLocationState } from "@/hooks/session/use-location-state";
 import { LocationSelectionContext } from "@/hooks/session/use-membership";
 import { ProfileContext, useProfileQuery } from "@/hooks/session/use-profile";
 import { useSession } from "@/hooks/session/use-session";
+import { useInterfaceTranslation } from "@/hooks/translation/use-interface-translation";
 import { setLanguage } from "@/lib/i18n/preference";
 
 import { RootNavigation } from "./navigation/RootNavigation";
@@ -18,6 +19,7 @@ export function SignedInApp({ pendingInvite }: { pendingInvite: PendingInvite })
   const { selection, destination, navigationKey } = useLocationState(profile.memberships);
   useAccessCleanup(profile.memberships);
   usePushRegistration();
+  useInterfaceTranslation(profile.locale);
 
   useEffect(() => setLanguage(profile.locale), [profile.locale]);
   useEffect(() => {

@@ -4,12 +4,14 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useInboxCount } from "@/hooks/questions/use-questions";
 import { useMembership } from "@/hooks/session/use-membership";
 
 export function ManagerRows() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { business } = useMembership();
+  const inboxCount = useInboxCount();
   return (
     <>
       <SectionHeader title={t("navigation.more.manage")} />
@@ -18,6 +20,7 @@ export function ManagerRows() {
           icon="inbox"
           iconTone="brand"
           title={t("navigation.more.questions")}
+          count={inboxCount}
           onPress={() => navigation.navigate("QuestionsInbox")}
         />
         <ListRow

@@ -7,7 +7,7 @@ from sqlalchemy import and_, bindparam, select
 
 from crewmark.context import CurrentMember, TransactionContext
 from crewmark.handbook.models import Procedure, ProcedureStatus, ProcedureVersion
-from crewmark.members.models import Membership
+from crewmark.members.names import get_display_names
 from crewmark.questions.models import Question, QuestionStatus
 from crewmark.questions.schemas import (
     QuestionResponse,
@@ -16,9 +16,6 @@ from crewmark.questions.schemas import (
     RelatedProcedure,
 )
 
-_NAME_QUERY = select(Membership.id, Membership.display_name).where(
-    Membership.id.in_(bindparam("ids", expanding=True))
-)
 _PUBLISHED_PROCEDURE_QUERY = (
     select(
         Procedure.id,
@@ -55,9 +52,8 @@ def build_question_responses(
         member_id
         for question in questions
         for member_id in (question.asker_id, question.assigned_manager_id, question.replied_by)
-        if member_id
     }
-    names = dict(context.session.execute(_NAME_QUERY, {"ids": list(member_ids)}).all())
+    names = get_display_names(context, member_ids)
     procedure_ids = {id_ for question in questions for id_ in _list_procedure_ids(question)}
     procedures: dict[str, _PublishedProcedure] = {}
     rows = context.session.execute(_PUBLISHED_PROCEDURE_QUERY, {"ids": list(procedure_ids)})

@@ -1,6 +1,7 @@
 """Which languages a member may translate into, and what they are called."""
 
 from babel import Locale, UnknownLocaleError
+from sqlalchemy import select
 
 from crewmark.businesses.models import Location
 from crewmark.context import RequestContext
@@ -22,6 +23,14 @@ def describe_language(code: str) -> TranslationLanguage:
 def list_location_languages(context: RequestContext, location_id: str) -> list[str]:
     require_member(context, location_id)
     return context.session.get_one(Location, location_id).translate_to
+
+
+def list_user_languages(context: RequestContext) -> list[str]:
+    """Return the caller's locale and their locations' languages, without the built-in ones."""
+    code_lists = context.session.scalars(
+        select(Location.translate_to).where(Location.id.in_(context.user.members_by_location_id))
+    )
+    return sorted({context.user.locale}.union(*code_lists).difference(BUILT_IN_LANGUAGES))
 
 
 def find_offering_location(context: RequestContext, location_ids: list[str], language: str) -> str:

@@ -17,19 +17,15 @@ from crewmark.translations.schemas import (
 
 router = APIRouter(tags=["translations"])
 
-LocationIdQuery = Annotated[Id, Query(alias="locationId")]
-
 
 @router.get("/translations/settings")
-async def get_translation_settings(
-    location_id: LocationIdQuery, runner: UserRunner
-) -> TranslationSettingsResponse:
-    return await service.get_settings(runner, location_id)
+async def get_translation_settings(runner: UserRunner) -> TranslationSettingsResponse:
+    return await service.get_settings(runner)
 
 
 @router.get("/translations/languages")
 async def list_translation_languages(
-    location_id: LocationIdQuery, runner: UserRunner
+    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
 ) -> Page[TranslationLanguage]:
     return await service.list_engine_languages(runner, location_id)
 

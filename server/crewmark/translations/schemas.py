@@ -22,7 +22,7 @@ class TranslationLanguage(ApiModel):
 
 class TranslationSettingsResponse(ApiModel):
     is_available: bool
-    # The location's `translateTo`.
+    # The languages offered to the caller, besides English and Lithuanian.
     languages: list[TranslationLanguage]
 
 

@@ -15,6 +15,7 @@ from crewmark.translations.languages import (
     describe_language,
     find_offering_location,
     list_location_languages,
+    list_user_languages,
 )
 from crewmark.translations.placeholders import mask_placeholders
 from crewmark.translations.records import load_source_record
@@ -31,8 +32,8 @@ from crewmark.translations.segments import translate_formatted_texts
 Runner = TransactionRunner[RequestContext]
 
 
-async def get_settings(runner: Runner, location_id: str) -> TranslationSettingsResponse:
-    codes = await runner.read(list_location_languages, location_id)
+async def get_settings(runner: Runner) -> TranslationSettingsResponse:
+    codes = await runner.read(list_user_languages)
     return TranslationSettingsResponse(
         is_available=runner.runtime.translator is not None,
         languages=[describe_language(code) for code in codes],

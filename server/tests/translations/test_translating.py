@@ -23,8 +23,8 @@ def offer_polish(site):
     read_json(site.owner.patch(f"/locations/{site.location_id}", json={"translateTo": ["pl"]}))
 
 
-def get_settings(person, site):
-    return read_json(person.get(f"/translations/settings?locationId={site.location_id}"))
+def get_settings(person):
+    return read_json(person.get("/translations/settings"))
 
 
 def test_a_comment_is_translated(site, staff):
@@ -117,7 +117,7 @@ def test_interface_texts_keep_their_placeholders(site, staff):
 def test_settings_name_the_locations_languages(site, staff):
     offer_polish(site)
     expected = {"isAvailable": True, "languages": [{"code": "pl", "name": "Polski"}]}
-    assert get_settings(staff, site) == expected
+    assert get_settings(staff) == expected
 
 
 def test_the_picker_lists_the_engines_other_languages(site, owner):
@@ -131,7 +131,7 @@ class TestWithoutTranslator:
         return replace(runtime, translator=None)
 
     def test_settings_say_that_it_is_unavailable(self, site, staff):
-        assert get_settings(staff, site)["isAvailable"] is False
+        assert get_settings(staff)["isAvailable"] is False
 
     def test_translating_is_refused(self, site, staff):
         response = translate(staff, "procedure", create_procedure(site))

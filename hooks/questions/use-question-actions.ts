@@ -1,0 +1,84 @@
+import { type InfiniteData, useMutation, useQueryClient } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useRef } from "react";
+
+import { useMembership } from "@/hooks/session/use-membership";
+import { useApi } from "@/hooks/session/use-session";
+import type { Schemas } from "@/lib/api/types";
+import type { Question } from "@/lib/questions/types";
+
+import { questionKeys } from "./use-questions";
+
+type QuestionPages = InfiniteData<Schemas["Page_QuestionResponse_"]>;
+
+function replaceQuestion(data: QuestionPages, question: Question): QuestionPages {
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === question.id ? question : item)),
+  }));
+  return { ...data, pages };
+}
+
+function prependQuestion(data: QuestionPages | undefined, question: Question): QuestionPages {
+  const [firstPage = { items: [], nextCursor: null }, ...otherPages] = data?.pages ?? [];
+  const items = [question, ...firstPage.items.filter(({ id }) => id !== question.id)];
+  return {
+    pageParams: data?.pageParams ?? [null],
+    pages: [{ ...firstPage, items }, ...otherPages],
+  };
+}
+
+/** Shows the returned question at once, and refreshes the lists and counts that it affects. */
+function useQuestionMutation<Variables>(send: (variables: Variables) => Promise<Question>) {
+  const queryClient = useQueryClient();
+  const { locationId } = useMembership();
+  return useMutation({
+    mutationFn: send,
+    onSuccess(question) {
+      queryClient.setQueryData(questionKeys.detail(locationId, question.id), question);
+      queryClient.setQueriesData<QuestionPages>(
+        { queryKey: questionKeys.lists(locationId) },
+        (data) => data && replaceQuestion(data, question),
+      );
+    },
+    // After a conflict, this loads the other manager's reply.
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: questionKeys.all(locationId) }),
+  });
+}
+
+export function useAskQuestion() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { locationId } = useMembership();
+  // Sending the same text after a failure reuses its id, in case the first attempt arrived.
+  const unconfirmedBody = useRef<{ id: string; text: string }>(undefined);
+
+  return useQuestionMutation(async (text: string) => {
+    if (unconfirmedBody.current?.text !== text)
+      unconfirmedBody.current = { id: randomUUID(), text };
+    const body = { ...unconfirmedBody.current, locationId };
+    const question = await api.post("/questions", { body });
+    unconfirmedBody.current = undefined;
+    const queryKey = questionKeys.list(locationId, "own");
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<QuestionPages>(queryKey, (data) => prependQuestion(data, question));
+    return question;
+  });
+}
+
+/** The actions on one question. */
+export function useQuestionActions(questionId: string) {
+  const api = useApi();
+  const params = { path: { question_id: questionId } };
+  return {
+    escalate: useQuestionMutation<void>(() =>
+      api.post("/questions/{question_id}/escalate", { params }),
+    ),
+    reply: useQuestionMutation((text: string) =>
+      api.post("/questions/{question_id}/reply", { params, body: { text } }),
+    ),
+    saveAsProcedure: useQuestionMutation<void>(() =>
+      api.post("/questions/{question_id}/procedure", { params }),
+    ),
+  };
+}
