@@ -1,3 +1,49 @@
+import { mergeComments } from "@/lib/comments/thread";
+import type { CommentQuote, MentionFields } from "@/lib/comments/types";
+import { i18n } from "@/lib/i18n";
+import { type PhotoPayload, uploadPhotos } from "@/lib/media/upload-photos";
 import type { QueuedWrite } from "@/lib/offline-queue/types";
 
-export const commentWrites: QueuedWrite[] = [];
+import { updateCachedThread } from "./thread-queries";
+
+export type CommentPayload = MentionFields &
+  PhotoPayload & {
+    taskTitle: string;
+    text: string;
+    replyTo: CommentQuote | null;
+    pinToNextInstance: boolean;
+  };
+
+export const commentWrite: QueuedWrite<CommentPayload> = {
+  kind: "comment",
+
+  async send(entry, context) {
+    const { id, groupId: taskId, locationId, occurredAt, payload } = entry;
+    const comment = await context.api.post("/tasks/{task_id}/comments", {
+      params: { path: { task_id: taskId } },
+      body: {
+        id,
+        occurredAt,
+        text: payload.text,
+        mentionedMembershipIds: payload.mentionedMembershipIds,
+        mentionedRoleTags: payload.mentionedRoleTags,
+        mentionsManagers: payload.mentionsManagers,
+        replyToId: payload.replyTo?.id,
+        pinToNextInstance: payload.pinToNextInstance,
+        photoPaths: await uploadPhotos(entry, context),
+      },
+    });
+    updateCachedThread({ ...context, locationId, taskId }, (thread) =>
+      mergeComments(thread, [comment]),
+    );
+  },
+
+  describe: ({ text, taskTitle }) => ({
+    title: i18n.t("comments.delivery.summary", { text }),
+    subtitle: taskTitle,
+  }),
+
+  listFiles: (payload) => payload.photos,
+};
+
+export const commentWrites: QueuedWrite[] = [commentWrite];

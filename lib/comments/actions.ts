@@ -1,16 +1,7 @@
 import type { DisplayComment } from "./timeline";
 
 export type CommentAction =
-  | "reply"
-  | "copy"
-  | "showReactions"
-  | "pin"
-  | "unpin"
-  | "edit"
-  | "delete"
-  | "retry"
-  | "editAndResend"
-  | "remove";
+  "reply" | "copy" | "showReactions" | "pin" | "unpin" | "edit" | "delete" | "retry" | "remove";
 
 export type ThreadPermissions = { isManager: boolean; isRecurring: boolean };
 
@@ -20,7 +11,7 @@ export function listCommentActions(
   { isManager, isRecurring }: ThreadPermissions,
 ): CommentAction[] {
   if (comment.deletedAt) return [];
-  if (comment.delivery?.status === "rejected") return ["retry", "editAndResend", "copy", "remove"];
+  if (comment.delivery?.status === "rejected") return ["retry", "copy", "remove"];
   if (comment.delivery) return ["copy", "remove"];
 
   const actions: CommentAction[] = ["reply", "copy"];

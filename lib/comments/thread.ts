@@ -3,6 +3,7 @@
 import type {
   Comment,
   CommentQuote,
+  CommentReaction,
   ReactionKind,
   Thread,
   ThreadChanges,
@@ -12,11 +13,25 @@ import type {
 
 export type ReactionChange = { commentId: string; kind: ReactionKind; isSelected: boolean };
 
+export const EMPTY_THREAD: Thread = {
+  items: [],
+  events: [],
+  revision: 0,
+  commentCount: 0,
+  readers: [],
+  pinned: [],
+  muted: false,
+  nextCursor: null,
+};
+
 export function compareBySequence(first: { sequence: number }, second: { sequence: number }) {
   return first.sequence - second.sequence;
 }
 
-export function createQuote({ id, authorName, text, deletedAt }: Comment): CommentQuote {
+export function createQuote(
+  comment: Pick<Comment, "id" | "authorName" | "text" | "deletedAt">,
+): CommentQuote {
+  const { id, authorName, text, deletedAt } = comment;
   return { id, authorName, text, deleted: deletedAt !== null };
 }
 
@@ -75,6 +90,11 @@ export function keepNewestComments(thread: Thread, commentCount: number): Thread
     events: thread.events.filter((event) => event.sequence > oldest.sequence),
     nextCursor: String(oldest.sequence),
   };
+}
+
+export function hasReacted(reactions: CommentReaction[], kind: ReactionKind, memberId: string) {
+  const people = reactions.find((reaction) => reaction.kind === kind)?.people ?? [];
+  return people.some((person) => person.id === memberId);
 }
 
 export function applyReaction(thread: Thread, change: ReactionChange, self: ThreadPerson): Thread {

@@ -1,3 +1,4 @@
+import { EMPTY_THREAD } from "@/lib/comments/thread";
 import type { Audience, Comment, Thread, TimelineEvent } from "@/lib/comments/types";
 
 const CREATED_AT = "2027-01-11T06:00:00Z";
@@ -46,14 +47,10 @@ export function createEvent(sequence: number, fields: Partial<TimelineEvent> = {
 
 export function createThread(items: Comment[], fields: Partial<Thread> = {}): Thread {
   return {
+    ...EMPTY_THREAD,
     items,
-    events: [],
     revision: Math.max(0, ...items.map((item) => item.revision)),
     commentCount: items.length,
-    readers: [],
-    pinned: [],
-    muted: false,
-    nextCursor: null,
     ...fields,
   };
 }

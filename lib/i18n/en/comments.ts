@@ -20,6 +20,7 @@ export const texts = {
   deleted: "Comment deleted",
   seenBy: "Seen by {{names}}",
   jumpToLatest: "Go to the latest comment",
+  notLoaded: "Earlier comments aren't loaded yet.",
   loadOlder: "Load older comments",
   goToOriginal: "Go to the comment by {{name}}: {{text}}",
   empty: {
@@ -38,7 +39,6 @@ export const texts = {
     editing: "Editing your comment",
     cancelEdit: "Cancel editing",
     tooLong: "Too long: {{length}} / {{limit}}",
-    saveFailed: "Couldn't save your comment on this phone. Try again.",
   },
   handover: {
     toggle: "Show next time",
@@ -50,7 +50,6 @@ export const texts = {
     reply: "Reply",
     react: "React",
     showReactions: "See who reacted",
-    editAndResend: "Edit and send again",
   },
   reactions: {
     title: "Reactions",
@@ -67,6 +66,7 @@ export const texts = {
     rejected: "Not sent. {{reason}}",
     summary: "Comment: {{text}}",
   },
+  removalTitle: "Remove this unsent comment?",
   deletion: {
     title: "Delete this comment?",
     message: "Its text and photos are removed for everyone. This can't be undone.",

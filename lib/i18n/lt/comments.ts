@@ -33,6 +33,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   deleted: "Komentaras ištrintas",
   seenBy: "Matė {{names}}",
   jumpToLatest: "Eiti prie naujausio komentaro",
+  notLoaded: "Ankstesni komentarai dar neįkelti.",
   loadOlder: "Įkelti senesnius komentarus",
   goToOriginal: "Eiti prie komentaro, kurį parašė {{name}}: {{text}}",
   empty: {
@@ -51,7 +52,6 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     editing: "Redaguojate komentarą",
     cancelEdit: "Atšaukti redagavimą",
     tooLong: "Per ilgas: {{length}} / {{limit}}",
-    saveFailed: "Nepavyko išsaugoti komentaro telefone. Bandykite dar kartą.",
   },
   handover: {
     toggle: "Rodyti kitą kartą",
@@ -63,7 +63,6 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     reply: "Atsakyti",
     react: "Reaguoti",
     showReactions: "Kas reagavo",
-    editAndResend: "Pataisyti ir siųsti iš naujo",
   },
   reactions: {
     title: "Reakcijos",
@@ -80,6 +79,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     rejected: "Neišsiųsta. {{reason}}",
     summary: "Komentaras: {{text}}",
   },
+  removalTitle: "Pašalinti šį neišsiųstą komentarą?",
   deletion: {
     title: "Ištrinti šį komentarą?",
     message: "Jo teksto ir nuotraukų niekas nebematys. To atšaukti negalėsite.",

@@ -1,0 +1,39 @@
+import { createStore } from "zustand/vanilla";
+
+import type { UserStorage } from "../session/user-storage";
+import { type CommentDraft, EMPTY_DRAFT, hasContent } from "./draft";
+
+const KEY_PREFIX = "comment-draft.";
+
+type StoredDraft = [taskId: string, draft: CommentDraft];
+
+function createDraftStore(storage: UserStorage) {
+  const state = createStore<Record<string, CommentDraft>>(() => ({}));
+  const getDraft = (taskId: string) => state.getState()[taskId] ?? EMPTY_DRAFT;
+
+  storage.listValues(KEY_PREFIX).then((values) => {
+    const stored = Object.fromEntries(values.map((value) => JSON.parse(value) as StoredDraft));
+    state.setState((current) => ({ ...stored, ...current }));
+  }, console.warn);
+
+  function updateDraft(taskId: string, changes: Partial<CommentDraft>) {
+    const draft = { ...getDraft(taskId), ...changes };
+    state.setState({ [taskId]: draft });
+    const saving = hasContent(draft)
+      ? storage.setItem(KEY_PREFIX + taskId, JSON.stringify([taskId, draft] satisfies StoredDraft))
+      : storage.removeItem(KEY_PREFIX + taskId);
+    // The draft is still in memory, and sending it reports a full disk.
+    saving.catch(console.warn);
+  }
+
+  return { state, getDraft, updateDraft };
+}
+
+const storesByStorage = new WeakMap<UserStorage, ReturnType<typeof createDraftStore>>();
+
+/** One user's drafts by task id. They are outside React, so typing re-renders only the composer. */
+export function getDraftStore(storage: UserStorage) {
+  const store = storesByStorage.get(storage) ?? createDraftStore(storage);
+  storesByStorage.set(storage, store);
+  return store;
+}
