@@ -28,8 +28,9 @@ export function usePushRegistration(): void {
   useQuery({
     queryKey: ["push-registration", permission],
     async queryFn() {
+      if (permission !== "granted") await api.delete("/me/device");
       const device = permission === "granted" ? await push.getDeviceToken() : null;
-      await (device ? api.put("/me/device", { body: device }) : api.delete("/me/device"));
+      if (device) await api.put("/me/device", { body: device });
       return device;
     },
     enabled: permission !== undefined,

@@ -31,7 +31,9 @@ def create_production_app() -> FastAPI:
         database=database,
         clock=SystemClock(),
         mailer=SmtpMailer(settings.smtp_url, settings.mail_from),
-        push_sender=GorushPushSender(gateway_url, database) if gateway_url else None,
+        push_sender=(
+            GorushPushSender(gateway_url, settings.ios_bundle_id, database) if gateway_url else None
+        ),
         translator=create_translator(settings),
         transcriber=create_transcriber(settings),
     )

@@ -47,6 +47,7 @@ class Settings(StorageSettings):
     smtp_url: SmtpUrl
     mail_from: NameEmail
     push_gateway_url: HttpUrl | None = None
+    ios_bundle_id: str = "app.crewmark"
     translation_url: HttpUrl | None = None
     transcription_url: HttpUrl | None = None
 

@@ -8,6 +8,7 @@ from crewmark.application import create_app
 from crewmark.migrations import migrate_database
 from dev.fakes import FakeMailer, FakePushSender, SettableClock
 from dev.runtime import create_dev_runtime, create_dev_settings
+from tests.support.postgresql import POSTGRESQL_URL, create_postgresql_database
 from tests.support.server import START_TIME, Server
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -21,9 +22,25 @@ def migrated_database_path(tmp_path_factory):
     return path
 
 
+@pytest.fixture(scope="session")
+def postgresql_database():
+    with create_postgresql_database(POSTGRESQL_URL) as database:
+        yield database
+
+
 @pytest.fixture
-def database_url(migrated_database_path, tmp_path):
+def sqlite_url(migrated_database_path, tmp_path):
     return f"sqlite:///{shutil.copy(migrated_database_path, tmp_path)}"
+
+
+@pytest.fixture
+def database_url(request):
+    """An empty, migrated database: PostgreSQL if CREWMARK_TEST_POSTGRESQL_URL is set."""
+    if not POSTGRESQL_URL:
+        return request.getfixturevalue("sqlite_url")
+    database = request.getfixturevalue("postgresql_database")
+    database.delete_rows()
+    return database.url
 
 
 @pytest.fixture
@@ -45,7 +62,9 @@ def push_sender():
 def runtime(tmp_path, database_url, clock, mailer, push_sender):
     """Override this fixture with `dataclasses.replace` to swap an integration."""
     settings = create_dev_settings(tmp_path, database_url)
-    return create_dev_runtime(settings, clock, mailer, push_sender)
+    runtime = create_dev_runtime(settings, clock, mailer, push_sender)
+    yield runtime
+    runtime.database.close()
 
 
 @pytest.fixture
