@@ -314,9 +314,6 @@ def upgrade() -> None:
         "procedures",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("location_id", sa.Text(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body_markdown", sa.Text(), nullable=False),
-        sa.Column("language", sa.Text(), nullable=False),
         sa.Column(
             "source",
             sa.Enum(
@@ -330,10 +327,28 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("recording_path", sa.Text(), nullable=True),
+        sa.Column(
+            "transcription_outcome",
+            sa.Enum(
+                "transcribed",
+                "noEngine",
+                "noSpeech",
+                "failed",
+                name="transcriptionoutcome",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
         sa.Column("updated_at", sa.DateTime(), nullable=False),
         sa.Column("updated_by", sa.Text(), nullable=False),
         sa.Column("created_by_user_id", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.Column("body_markdown", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["location_id"],
             ["locations.id"],
@@ -350,7 +365,9 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("procedures", schema=None) as batch_op:
         batch_op.create_index(
-            batch_op.f("ix_procedures_location_id"), ["location_id"], unique=False
+            batch_op.f("ix_procedures_location_id_updated_at_id"),
+            ["location_id", "updated_at", "id"],
+            unique=False,
         )
 
     op.create_table(
@@ -573,13 +590,14 @@ def upgrade() -> None:
         "procedure_versions",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("procedure_id", sa.Text(), nullable=False),
-        sa.Column("language", sa.Text(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body_markdown", sa.Text(), nullable=False),
         sa.Column("source_revision", sa.Integer(), nullable=False),
         sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
         sa.Column("updated_at", sa.DateTime(), nullable=False),
         sa.Column("updated_by", sa.Text(), nullable=False),
+        sa.Column("body_markdown", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.ForeignKeyConstraint(
             ["procedure_id"],
             ["procedures.id"],
