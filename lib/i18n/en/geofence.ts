@@ -1,3 +1,33 @@
-export const texts = {};
+export const texts = {
+  title: "Location settings",
+  zone: "{{radius}} zone",
+  name: "Location name",
+  zoneHeading: "Clock-in zone",
+  map: "Map of the clock-in zone",
+  noPinTitle: "Set the pin so your team can clock in",
+  noPinMessage: "Stand at the location and use your position, or paste its coordinates.",
+  mapHint: "Tap the map or drag the pin to move it.",
+  ownerOnly: "Only the owner can change these settings.",
+  useMyPosition: "Use my position",
+  positionSet: "Pin set to your position, accurate to ± {{accuracy}}.",
+  positionError: {
+    permission: "Allow location for Crewmark in your phone's settings, or type the coordinates.",
+    servicesOff: "Your phone's location is off. Turn it on, or type the coordinates.",
+    approximate: "Turn on Precise Location for Crewmark, or type the coordinates.",
+    noFix: "Couldn't get a precise position. Step outside and try again, or type the coordinates.",
+  },
+  coordinates: "Coordinates",
+  coordinatesHint: "Latitude and longitude. You can paste them from a map app.",
+  coordinatesInvalid: "Enter a latitude and a longitude, like 54.6872, 25.2797.",
+  radius: "Radius",
+  radiusHint: "GPS drifts indoors. 100 m suits most places.",
+  dayHeading: "Day and language",
+  dayStart: "Day starts at",
+  dayStartHint: "Earlier work counts toward the day before. Past shifts don't change.",
+  timezone: "Time zone",
+  language: "Language",
+  save: "Save settings",
+  saved: "Location settings saved",
+};
 
 export const errors = {};

@@ -1,0 +1,90 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { formatDuration, formatTime, getFirstName } from "@/lib/format";
+import { getWorkedSeconds } from "@/lib/shifts/hours";
+import type { ShiftTimes } from "@/lib/shifts/types";
+import { spacing } from "@/lib/theme";
+import { type Instant, toWallClock } from "@/lib/time-zone";
+
+type CardProps = { now: Instant; timeZone: string; isOnline: boolean; onPress: () => void };
+
+function getPartOfDay(time: string) {
+  if (time >= "04:00" && time < "12:00") return "morning";
+  return time >= "12:00" && time < "18:00" ? "afternoon" : "evening";
+}
+
+export function OffShiftCard({
+  name,
+  now,
+  timeZone,
+  isOnline,
+  onPress,
+}: CardProps & { name: string }) {
+  const { t } = useTranslation();
+  const partOfDay = getPartOfDay(toWallClock(now, timeZone).time);
+  return (
+    <Card tone="brand" rings contentStyle={styles.column}>
+      <View style={styles.texts}>
+        <Text variant="overline" tone="inverseSecondary">
+          {t("clock.card.offShift")}
+        </Text>
+        <Text variant="title" tone="inverse">
+          {t(`clock.card.${partOfDay}`, { name: getFirstName(name) })}
+        </Text>
+        {!isOnline && (
+          <Text variant="metadata" tone="inverseSecondary">
+            {t("clock.card.clockInOffline")}
+          </Text>
+        )}
+      </View>
+      <Button variant="inverse" icon="log-in" label={t("clock.clockIn")} onPress={onPress} />
+    </Card>
+  );
+}
+
+export function OnShiftCard({
+  shift,
+  otherLocationName,
+  now,
+  timeZone,
+  isOnline,
+  onPress,
+}: CardProps & { shift: ShiftTimes; otherLocationName?: string }) {
+  const { t, i18n } = useTranslation();
+  return (
+    <Card tone="success" rings>
+      <View style={styles.row}>
+        <View accessible style={styles.timer}>
+          <Text variant="overline" tone="success">
+            {t("clock.card.onShiftSince", { time: formatTime(shift.clockInAt, timeZone) })}
+          </Text>
+          <Text variant="display" tone="success" tabular>
+            {formatDuration(getWorkedSeconds(shift, now), i18n.language)}
+          </Text>
+        </View>
+        <Button size="small" label={t("clock.clockOut")} disabled={!isOnline} onPress={onPress} />
+      </View>
+      {otherLocationName ? (
+        <Text variant="metadata" tone="success">
+          {t("clock.card.atLocation", { location: otherLocationName })}
+        </Text>
+      ) : null}
+      {!isOnline && (
+        <Text variant="metadata" tone="success">
+          {t("clock.card.clockOutOffline")}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: spacing.md },
+  texts: { gap: spacing.xs },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+  timer: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});

@@ -1,0 +1,82 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { GeofenceDiagram } from "@/components/geofence/GeofenceDiagram";
+import { Badge } from "@/components/ui/Badge";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Text } from "@/components/ui/Text";
+import type { MeasuredSiteCheck } from "@/lib/clock/site-check";
+import { formatDistance } from "@/lib/format";
+import { spacing } from "@/lib/theme";
+
+const DIAGRAM_TO_SCREEN_HEIGHT_RATIO = 0.35;
+const NO_VALUE = "–";
+
+const BADGES = {
+  onSite: { tone: "success", icon: "check-circle" },
+  tooFar: { tone: "warning", icon: "alert-triangle" },
+  imprecise: { tone: "warning", icon: "radio" },
+  searching: { tone: "accent", icon: "loader" },
+} as const;
+
+type SitePanelProps = {
+  locationName: string;
+  radiusM: number;
+  /** Null while there is no fix yet. */
+  siteCheck: MeasuredSiteCheck | null;
+};
+
+/** The diagram, the verdict and the measurements behind it. */
+export function SitePanel({ locationName, radiusM, siteCheck }: SitePanelProps) {
+  const { t, i18n } = useTranslation();
+  const screenHeight = useWindowDimensions().height;
+  const status = siteCheck?.status ?? "searching";
+  const reading = siteCheck?.reading ?? null;
+  const formatMeters = (meters: number) => formatDistance(meters, i18n.language);
+  // Someone who is refused must never read "0 m to go".
+  const remaining = formatMeters(Math.max(reading?.remainingM ?? 0, 1));
+  const accuracyText =
+    typeof reading?.accuracyM === "number"
+      ? `± ${formatMeters(reading.accuracyM)}`
+      : t("clock.accuracyUnknown");
+
+  return (
+    <>
+      <GeofenceDiagram
+        radiusM={radiusM}
+        reading={reading}
+        height={Math.round(screenHeight * DIAGRAM_TO_SCREEN_HEIGHT_RATIO)}
+      />
+      <View style={styles.verdict}>
+        <View aria-live="polite">
+          <Badge {...BADGES[status]} label={t(`clock.status.${status}.badge`)} />
+        </View>
+        <Text role="heading" variant="title">
+          {t(`clock.status.${status}.title`, { location: locationName, remaining })}
+        </Text>
+        <Text tone="secondary">{t(`clock.status.${status}.message`)}</Text>
+      </View>
+      <RowGroup>
+        <ListRow
+          icon="navigation"
+          title={t("clock.distance")}
+          titleWeight="regular"
+          value={reading ? formatMeters(reading.distanceM) : NO_VALUE}
+          emphasizeValue
+        />
+        <ListRow
+          icon="crosshair"
+          title={t("clock.accuracy")}
+          titleWeight="regular"
+          value={reading ? accuracyText : NO_VALUE}
+          emphasizeValue
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  verdict: { gap: spacing.xs, paddingVertical: spacing.xs },
+});

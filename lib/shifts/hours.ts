@@ -1,0 +1,18 @@
+import { formatTime } from "../format";
+import type { Instant } from "../time-zone";
+import type { ShiftTimes } from "./types";
+
+/** Returns elapsed time, so a DST change counts. An open shift runs until `now`. */
+export function getWorkedSeconds({ clockInAt, clockOutAt }: ShiftTimes, now: Instant): number {
+  return Math.max(new Date(clockOutAt ?? now).getTime() - Date.parse(clockInAt), 0) / 1000;
+}
+
+export function sumWorkedSeconds(shifts: readonly ShiftTimes[], now: Instant): number {
+  return shifts.reduce((total, shift) => total + getWorkedSeconds(shift, now), 0);
+}
+
+/** "06:38 – 14:30", or "06:38 – …" for an open shift. */
+export function formatTimeRange({ clockInAt, clockOutAt }: ShiftTimes, timeZone: string): string {
+  const endText = clockOutAt ? formatTime(clockOutAt, timeZone) : "…";
+  return `${formatTime(clockInAt, timeZone)} – ${endText}`;
+}
