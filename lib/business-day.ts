@@ -30,3 +30,8 @@ export function getDueAt(
   const day = isAfterMidnight(dueTime, dayStartHour) ? addDays(businessDay, 1) : businessDay;
   return toInstant({ day, time: dueTime }, timezone);
 }
+
+/** Returns the Monday of the week of a `YYYY-MM-DD` day. */
+export function getWeekStart(day: string): string {
+  return addDays(day, -((new Date(day).getUTCDay() + 6) % 7));
+}

@@ -24,8 +24,10 @@ export function OffShiftCard({
   isOnline,
   onPress,
 }: CardProps & { name: string }) {
-  const { t } = useTranslation();
-  const partOfDay = getPartOfDay(toWallClock(now, timeZone).time);
+  const { t, i18n } = useTranslation();
+  const greeting = t(`clock.card.${getPartOfDay(toWallClock(now, timeZone).time)}`);
+  // Lithuanian would need the name in the vocative case.
+  const title = i18n.language === "lt" ? greeting : `${greeting}, ${getFirstName(name)}`;
   return (
     <Card tone="brand" rings contentStyle={styles.column}>
       <View style={styles.texts}>
@@ -33,7 +35,7 @@ export function OffShiftCard({
           {t("clock.card.offShift")}
         </Text>
         <Text variant="title" tone="inverse">
-          {t(`clock.card.${partOfDay}`, { name: getFirstName(name) })}
+          {title}
         </Text>
         {!isOnline && (
           <Text variant="metadata" tone="inverseSecondary">
@@ -78,6 +80,31 @@ export function OnShiftCard({
           {t("clock.card.clockOutOffline")}
         </Text>
       )}
+    </Card>
+  );
+}
+
+/** A failed load must not look like being off shift. */
+export function UnknownShiftCard({
+  isRetrying,
+  onRetry,
+}: {
+  isRetrying: boolean;
+  onRetry: () => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Card tone="brand" rings contentStyle={styles.column}>
+      <Text variant="heading" tone="inverse">
+        {t("clock.card.loadFailed")}
+      </Text>
+      <Button
+        variant="inverse"
+        icon="refresh-cw"
+        label={t("clock.card.checkAgain")}
+        loading={isRetrying}
+        onPress={onRetry}
+      />
     </Card>
   );
 }

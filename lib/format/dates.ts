@@ -96,3 +96,8 @@ export function formatRelativeDateTime(
   const today = toWallClock(now, timeZone).day;
   return day === today ? time : `${formatRelativeDay(day, today, language, "short")}, ${time}`;
 }
+
+/** 4 gives "04:00". */
+export function formatHour(hour: number): string {
+  return `${String(hour).padStart(2, "0")}:00`;
+}

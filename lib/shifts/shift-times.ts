@@ -1,6 +1,7 @@
 /** Converts between a shift's instants and the day and times of the shift form. */
 
-import { addDays } from "../business-day";
+import { addDays, type BusinessDaySettings } from "../business-day";
+import { formatHour } from "../format";
 import { DAY_MS, type Instant, toInstant, toWallClock, type WallClock } from "../time-zone";
 import type { ShiftTimes } from "./types";
 
@@ -48,4 +49,16 @@ export function findTimesError({ clockInAt, clockOutAt }: ShiftTimes, now: Insta
   if (clockOutAt && endMs <= startMs) return "shift_reversed";
   if (Math.max(startMs, endMs) > nowMs) return "shift_in_future";
   return endMs - startMs > DAY_MS ? "shift_too_long" : null;
+}
+
+/** Suggests 09:00 to 17:00, or the part of `businessDay` so far while 17:00 is in the future. */
+export function getDefaultTimeFields(
+  businessDay: string,
+  now: Instant,
+  settings: BusinessDaySettings,
+): ShiftTimeFields {
+  const fields = { day: businessDay, startTime: "09:00", endTime: "17:00" };
+  if (!findTimesError(toShiftTimes(fields, settings.timezone), now)) return fields;
+  const startTime = formatHour(settings.dayStartHour);
+  return { day: businessDay, startTime, endTime: toWallClock(now, settings.timezone).time };
 }

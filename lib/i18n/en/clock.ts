@@ -7,19 +7,19 @@ export const texts = {
   accuracyUnknown: "Unknown",
   allowLocation: "Allow location",
   setPin: "Set the pin",
-  openLocationSettings: "Location settings",
   backToToday: "Back to Today",
   clockedIn: "Clocked in at {{time}}",
   card: {
     offShift: "Off shift",
-    morning: "Good morning, {{name}}",
-    afternoon: "Good afternoon, {{name}}",
-    evening: "Good evening, {{name}}",
+    morning: "Good morning",
+    afternoon: "Good afternoon",
+    evening: "Good evening",
     onShiftSince: "On shift since {{time}}",
     atLocation: "At {{location}}",
     clockInOffline: "Clocking in needs a connection.",
     clockOutOffline: "Clocking out needs a connection.",
-    loadFailed: "Couldn't check your shift.",
+    loadFailed: "Couldn't check your shift",
+    checkAgain: "Check again",
   },
   status: {
     onSite: {
@@ -103,7 +103,6 @@ export const texts = {
   },
   out: {
     timeWorked: "Time worked",
-    since: "Since {{time}}",
     onSite: { title: "On site", message: "{{distance}} from the pin" },
     searching: { title: "Finding your position", message: "You can clock out without it." },
     offSite: {

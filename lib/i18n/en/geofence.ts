@@ -21,7 +21,7 @@ export const texts = {
   coordinatesInvalid: "Enter a latitude and a longitude, like 54.6872, 25.2797.",
   radius: "Radius",
   radiusHint: "GPS drifts indoors. 100 m suits most places.",
-  dayHeading: "Day and language",
+  detailsHeading: "Details",
   dayStart: "Day starts at",
   dayStartHint: "Earlier work counts toward the day before. Past shifts don't change.",
   timezone: "Time zone",

@@ -49,6 +49,8 @@ export const texts = {
     approve: "Approve",
     approveTitle: "Approve {{duration}}?",
     approveMessage: "{{name}}, {{day}}, {{range}}. These hours will count in the totals.",
+    approveVoidTitle: "Approve voiding this shift?",
+    approveVoidMessage: "{{name}}, {{day}}, {{range}}. These hours stay out of the totals.",
     approved: "Shift approved",
     ownShift: "Another manager or an owner approves your own shift.",
   },
@@ -78,7 +80,7 @@ export const texts = {
   note: {
     heading: "Note for the manager",
     add: "Add a note",
-    edit: "Edit your note",
+    replace: "Replace your note",
     label: "When did you really finish?",
     placeholder: "I left at 17:45",
     saved: "Note saved",
@@ -110,8 +112,6 @@ export const texts = {
   },
   myHours: {
     title: "My hours",
-    thisWeek: "This week",
-    lastWeek: "Last week",
     previousWeek: "Previous week",
     nextWeek: "Next week",
     total: "Week total",

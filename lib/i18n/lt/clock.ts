@@ -10,20 +10,19 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   accuracyUnknown: "Nežinomas",
   allowLocation: "Leisti nustatyti vietą",
   setPin: "Pažymėti vietą",
-  openLocationSettings: "Padalinio nustatymai",
   backToToday: "Grįžti į „Šiandien“",
   clockedIn: "Pamaina pradėta {{time}}",
   card: {
     offShift: "Ne pamainoje",
-    // A name would need the vocative case, so these greetings have none.
-    morning: "Labas rytas!",
-    afternoon: "Laba diena!",
-    evening: "Labas vakaras!",
+    morning: "Labas rytas",
+    afternoon: "Laba diena",
+    evening: "Labas vakaras",
     onShiftSince: "Pamainoje nuo {{time}}",
     atLocation: "Padalinyje „{{location}}“",
     clockInOffline: "Pamainai pradėti reikia ryšio.",
     clockOutOffline: "Pamainai baigti reikia ryšio.",
-    loadFailed: "Nepavyko patikrinti jūsų pamainos.",
+    loadFailed: "Nepavyko patikrinti jūsų pamainos",
+    checkAgain: "Tikrinti dar kartą",
   },
   status: {
     onSite: {
@@ -108,7 +107,6 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   },
   out: {
     timeWorked: "Dirbta",
-    since: "Nuo {{time}}",
     onSite: { title: "Vietoje", message: "{{distance}} nuo žymeklio" },
     searching: { title: "Nustatoma jūsų vieta", message: "Pamainą galite baigti ir be jos." },
     offSite: {

@@ -25,7 +25,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   coordinatesInvalid: "Įveskite platumą ir ilgumą, pavyzdžiui, 54.6872, 25.2797.",
   radius: "Spindulys",
   radiusHint: "Patalpose GPS ne toks tikslus. Dažniausiai tinka 100 m.",
-  dayHeading: "Diena ir kalba",
+  detailsHeading: "Duomenys",
   dayStart: "Dienos pradžia",
   dayStartHint: "Ankstesnis darbas priskiriamas praėjusiai dienai. Buvusios pamainos nesikeičia.",
   timezone: "Laiko juosta",

@@ -55,6 +55,8 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     approve: "Patvirtinti",
     approveTitle: "Patvirtinti {{duration}}?",
     approveMessage: "{{name}}, {{day}}, {{range}}. Šios valandos bus įskaičiuotos.",
+    approveVoidTitle: "Patvirtinti pamainos anuliavimą?",
+    approveVoidMessage: "{{name}}, {{day}}, {{range}}. Šios valandos nebus įskaičiuotos.",
     approved: "Pamaina patvirtinta",
     ownShift: "Jūsų pamainą tvirtina kitas vadovas arba savininkas.",
   },
@@ -84,7 +86,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   note: {
     heading: "Pastaba vadovui",
     add: "Pridėti pastabą",
-    edit: "Keisti pastabą",
+    replace: "Pakeisti pastabą",
     label: "Kada iš tikrųjų baigėte darbą?",
     placeholder: "Išėjau 17:45",
     saved: "Pastaba išsaugota",
@@ -116,8 +118,6 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   },
   myHours: {
     title: "Mano valandos",
-    thisWeek: "Ši savaitė",
-    lastWeek: "Praėjusi savaitė",
     previousWeek: "Ankstesnė savaitė",
     nextWeek: "Kita savaitė",
     total: "Iš viso per savaitę",

@@ -1,0 +1,58 @@
+import { useMutation } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+
+import { useApi } from "@/hooks/session/use-session";
+import type { Schemas } from "@/lib/api/types";
+
+import { useInvalidateShifts } from "./use-shifts";
+
+/** It refreshes after a failure too: the change may have arrived, or someone else's has. */
+function useShiftMutation<Variables>(mutationFn: (variables: Variables) => Promise<unknown>) {
+  const invalidateShifts = useInvalidateShifts();
+  return useMutation({ mutationFn, onSettled: () => void invalidateShifts() });
+}
+
+function getParams(shiftId: string) {
+  return { path: { shift_id: shiftId } };
+}
+
+export function useAddShift() {
+  const api = useApi();
+  return useShiftMutation((fields: Omit<Schemas["ShiftCreate"], "id">) =>
+    api.post("/shifts", { body: { id: randomUUID(), ...fields } }),
+  );
+}
+
+export function useCorrectShift(shiftId: string) {
+  const api = useApi();
+  return useShiftMutation((fields: Omit<Schemas["ShiftCorrection"], "id">) =>
+    api.patch("/shifts/{shift_id}", {
+      params: getParams(shiftId),
+      body: { id: randomUUID(), ...fields },
+    }),
+  );
+}
+
+export function useEndShift(shiftId: string, action: "clock-out" | "void") {
+  const api = useApi();
+  return useShiftMutation((reason: string) =>
+    api.post(`/shifts/{shift_id}/${action}`, {
+      params: getParams(shiftId),
+      body: { id: randomUUID(), reason },
+    }),
+  );
+}
+
+export function useApproveShift() {
+  const api = useApi();
+  return useShiftMutation((shiftId: string) =>
+    api.post("/shifts/{shift_id}/approve", { params: getParams(shiftId) }),
+  );
+}
+
+export function useSaveShiftNote(shiftId: string) {
+  const api = useApi();
+  return useShiftMutation((text: string) =>
+    api.put("/shifts/{shift_id}/note", { params: getParams(shiftId), body: { text } }),
+  );
+}
