@@ -83,7 +83,7 @@ export function TaskMetadata(props: TaskMetadataProps) {
           </IconText>
         )
       )}
-      {task.hasUnsentChanges && (
+      {task.hasDelayedChanges && (
         <IconText icon="upload-cloud" tone="warning">
           {t("tasks.unsent")}
         </IconText>

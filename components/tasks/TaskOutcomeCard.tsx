@@ -44,7 +44,7 @@ function useOutcome(task: Task, viewer: TaskViewer): Outcome {
       receivedAt !== null &&
         Date.parse(receivedAt) - Date.parse(completedAt) > NOTABLE_SYNC_DELAY_MS &&
         t("tasks.detail.receivedAt", { time: formatInstant(receivedAt) }),
-      task.hasUnsentChanges && t("tasks.unsent"),
+      task.hasDelayedChanges && t("tasks.unsent"),
     ],
   };
 }

@@ -2,11 +2,12 @@ import type { LocalPhoto } from "../adapters/types";
 import { isFinished } from "./rules";
 import type { ServerTask, Task } from "./types";
 
-export type TaskChange = { occurredAt: string } & (
+export type TaskAction =
   | { kind: "check"; itemId: string; checked: boolean }
   | { kind: "photo"; photo: LocalPhoto }
-  | { kind: "complete" | "undo" }
-);
+  | { kind: "complete" | "undo" };
+
+export type TaskChange = TaskAction & { occurredAt: string };
 
 export type Author = { id: string; displayName: string };
 
@@ -61,6 +62,6 @@ export function applyChanges(
   return changes.reduce<Task>((result, change) => applyChange(result, change, author), {
     ...task,
     photo: task.photoPath,
-    hasUnsentChanges: changes.length > 0,
+    hasDelayedChanges: false,
   });
 }

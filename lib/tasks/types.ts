@@ -1,7 +1,5 @@
-import type { components } from "../api/schema";
+import type { Schemas } from "../api/types";
 import type { PhotoSource } from "../media/types";
-
-type Schemas = components["schemas"];
 
 export type ServerTask = Schemas["TaskResponse"];
 export type TaskDay = Schemas["TaskDayResponse"];
@@ -9,4 +7,8 @@ export type TaskItem = Schemas["TaskItem"];
 export type TaskStatus = Schemas["TaskStatus"];
 
 /** The server's task with the changes that are still in the offline queue applied to it. */
-export type Task = ServerTask & { photo: PhotoSource | null; hasUnsentChanges: boolean };
+export type Task = ServerTask & {
+  photo: PhotoSource | null;
+  /** True while its changes wait for a connection or a retry. */
+  hasDelayedChanges: boolean;
+};

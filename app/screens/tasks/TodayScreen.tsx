@@ -1,6 +1,103 @@
+import { useNavigation } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
 import { LocationHeader } from "@/components/navigation/LocationHeader";
+import { QueryBoundary } from "@/components/query/QueryBoundary";
+import { ClosedDayBanner } from "@/components/tasks/ClosedDayBanner";
+import { TaskSectionList } from "@/components/tasks/TaskSectionList";
+import { TodaySummary } from "@/components/tasks/TodaySummary";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { useMembership } from "@/hooks/session/use-membership";
+import { useDayTasks, usePrefetchTomorrow } from "@/hooks/tasks/use-day-tasks";
+import { useOverdueGroups } from "@/hooks/tasks/use-overdue-tasks";
+import { useResumeProofCapture } from "@/hooks/tasks/use-proof-capture";
+import { useBusinessDay } from "@/hooks/use-now";
+import { formatDay } from "@/lib/format";
+import { createLocationFilter } from "@/lib/query/query-client";
+import { getProgress } from "@/lib/tasks/rules";
+import { spacing } from "@/lib/theme";
 
 export function TodayScreen() {
-  return <Screen header={<LocationHeader title="Today" />} />;
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const { locationId, isManager } = useMembership();
+  const today = useBusinessDay();
+  const dayQuery = useDayTasks(today);
+  const earlierCount = useOverdueGroups().data?.taskCount ?? 0;
+  usePrefetchTomorrow();
+  useResumeProofCapture();
+
+  const tasks = dayQuery.data?.items ?? [];
+  const ownTasks = tasks.filter((task) => task.isOwn);
+  const teamProgress = getProgress(tasks);
+
+  const header = (
+    <View style={styles.header}>
+      <QueryBoundary compact query={dayQuery} skeleton={<Skeleton shape="cards" />}>
+        {({ closedReason }) => (
+          <>
+            <ClosedDayBanner reason={closedReason} />
+            <TodaySummary
+              tasks={ownTasks}
+              onAddTask={isManager ? () => navigation.navigate("TaskEditor", {}) : undefined}
+            />
+          </>
+        )}
+      </QueryBoundary>
+    </View>
+  );
+
+  const footer = dayQuery.data && (
+    <View style={styles.footer}>
+      <RowGroup>
+        {isManager && teamProgress.totalCount > 0 && (
+          <ListRow
+            icon="users"
+            title={t("tasks.today.teamTasks")}
+            value={t("tasks.progress", teamProgress)}
+            onPress={() => navigation.navigate("Tabs", { screen: "Tasks" })}
+          />
+        )}
+        {earlierCount > 0 && (
+          <ListRow
+            icon="alert-circle"
+            iconTone="danger"
+            title={t("tasks.earlier.title")}
+            count={earlierCount}
+            countTone="danger"
+            onPress={() => navigation.navigate("EarlierTasks")}
+          />
+        )}
+        <ListRow
+          icon="calendar"
+          title={t("tasks.coming.title")}
+          onPress={() => navigation.navigate("ComingDays")}
+        />
+      </RowGroup>
+    </View>
+  );
+
+  return (
+    <Screen padded={false} header={<LocationHeader title={formatDay(today, i18n.language, "long")} />}>
+      <TaskSectionList
+        tasks={ownTasks}
+        header={header}
+        footer={footer}
+        onRefresh={() =>
+          queryClient.invalidateQueries({ ...createLocationFilter(locationId), type: "active" })
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+  footer: { paddingTop: spacing.md },
+});

@@ -41,7 +41,6 @@ test("a queued completion shows the time of the work", () => {
   expect(applyChanges(createTask(), [COMPLETE], RUTA)).toMatchObject({
     status: "done",
     completedAt: occurredAt,
-    hasUnsentChanges: true,
   });
 });
 

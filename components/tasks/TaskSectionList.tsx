@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SectionList, StyleSheet } from "react-native";
+
+import { listContentStyle } from "@/components/ui/Screen";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useMembership } from "@/hooks/session/use-membership";
+import { useTaskCardProps } from "@/hooks/tasks/use-task-card-props";
+import { useNow } from "@/hooks/use-now";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { isAfterMidnight } from "@/lib/business-day";
+import { formatTime } from "@/lib/format";
+import { groupTasks, type TaskSection } from "@/lib/tasks/sections";
+import type { Task } from "@/lib/tasks/types";
+import { sizes, spacing } from "@/lib/theme";
+
+import { TaskCard } from "./TaskCard";
+
+type TaskSectionListProps = {
+  /** One business day's tasks, in due order. */
+  tasks: readonly Task[];
+  header?: ReactElement;
+  footer?: ReactElement;
+  onRefresh: () => unknown;
+};
+
+/** Overdue tasks first, then a group for each due time, then the finished ones, collapsed. */
+export function TaskSectionList({ tasks, header, footer, onRefresh }: TaskSectionListProps) {
+  const { t } = useTranslation();
+  const { location } = useMembership();
+  const getCardProps = useTaskCardProps();
+  const [isExpanded, setExpanded] = useState(false);
+  const sections = groupTasks(tasks, useNow()).map((section) => ({
+    ...section,
+    key: section.kind === "due" ? section.dueAt : section.kind,
+    data: section.kind === "finished" && !isExpanded ? [] : section.tasks,
+  }));
+
+  function getHeaderProps(section: TaskSection) {
+    if (section.kind === "due") {
+      const time = formatTime(section.dueAt, location.timezone);
+      const isNight = isAfterMidnight(time, location.dayStartHour);
+      return {
+        title: t("tasks.due", { time }),
+        detail: isNight ? t("tasks.afterMidnight") : undefined,
+      };
+    }
+    if (section.kind === "overdue") {
+      return { title: t("tasks.status.overdue"), tone: "danger" as const };
+    }
+    const taskCount = section.tasks.length;
+    const label = isExpanded ? t("tasks.today.hide") : t("tasks.today.show", { taskCount });
+    return {
+      title: t("tasks.today.finished"),
+      action: { label, onPress: () => setExpanded(!isExpanded) },
+    };
+  }
+
+  return (
+    <SectionList
+      {...usePullToRefresh(onRefresh)}
+      sections={sections}
+      keyExtractor={(task) => task.id}
+      initialNumToRender={30}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={[listContentStyle, styles.content]}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      renderSectionHeader={({ section }) => (
+        <SectionHeader {...getHeaderProps(section)} style={styles.sectionHeader} />
+      )}
+      renderItem={({ item }) => <TaskCard {...getCardProps(item)} style={styles.card} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  sectionHeader: { minHeight: sizes.touchTarget, paddingTop: spacing.sm, alignContent: "center" },
+  card: { marginBottom: spacing.sm },
+});

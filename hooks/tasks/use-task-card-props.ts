@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { useToast } from "@/components/ui/ToastProvider";
+import { useBusinessDay } from "@/hooks/use-now";
+import { canWorkOn, hasRequirements } from "@/lib/tasks/rules";
+import type { Task } from "@/lib/tasks/types";
+
+import { useQueueTaskAction } from "./use-task-actions";
+import { useTaskViewer } from "./use-task-viewer";
+
+/** Returns the props of a `TaskCard` that opens its task and, with nothing required, completes it. */
+export function useTaskCardProps() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const viewer = useTaskViewer();
+  const today = useBusinessDay();
+  const queueAction = useQueueTaskAction();
+
+  async function completeTask(task: Task) {
+    if (!(await queueAction(task, { kind: "complete" }))) return;
+    toast.success(t("tasks.completed", { title: task.title }), {
+      action: { label: t("common.undo"), onPress: () => void queueAction(task, { kind: "undo" }) },
+    });
+  }
+
+  return (task: Task) => ({
+    task,
+    viewer,
+    onPress: () => navigation.navigate("TaskDetail", { taskId: task.id }),
+    onComplete:
+      canWorkOn(task, today) && !hasRequirements(task) ? () => void completeTask(task) : undefined,
+  });
+}

@@ -1,0 +1,8 @@
+import { useMembership } from "@/hooks/session/use-membership";
+import { useNow } from "@/hooks/use-now";
+import type { TaskViewer } from "@/lib/tasks/labels";
+
+export function useTaskViewer(): TaskViewer {
+  const { id, location } = useMembership();
+  return { membershipId: id, timeZone: location.timezone, now: useNow() };
+}

@@ -1,0 +1,32 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { useMembership } from "@/hooks/session/use-membership";
+import { useApi } from "@/hooks/session/use-session";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+
+import { findListedTask, storeTask } from "./cache";
+import { taskKeys } from "./keys";
+import { useApplyQueuedChanges } from "./use-queued-changes";
+
+const POLL_INTERVAL_MS = 3000;
+
+/** Starts from the copy in a cached list. With `poll`, colleagues' checks show within seconds. */
+export function useTask(taskId: string, { poll = false } = {}) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { locationId } = useMembership();
+  const query = useQuery({
+    queryKey: taskKeys.detail(locationId, taskId),
+    async queryFn() {
+      const task = await api.get("/tasks/{task_id}", { params: { path: { task_id: taskId } } });
+      return storeTask(queryClient, task);
+    },
+    initialData: () => findListedTask(queryClient, locationId, taskId),
+    refetchOnMount: "always",
+    refetchInterval: useIsFocused() && poll && POLL_INTERVAL_MS,
+    select: useApplyQueuedChanges(),
+  });
+  useRefetchOnFocus(query);
+  return query;
+}
