@@ -15,7 +15,11 @@ export function NextTaskButton({ taskId }: { taskId: string }) {
 
   if (!nextTask) {
     return (
-      <Button variant="secondary" label={t("tasks.detail.backToList")} onPress={navigation.goBack} />
+      <Button
+        variant="secondary"
+        label={t("tasks.detail.backToList")}
+        onPress={navigation.goBack}
+      />
     );
   }
   return (
@@ -23,7 +27,9 @@ export function NextTaskButton({ taskId }: { taskId: string }) {
       variant="secondary"
       trailingIcon="arrow-right"
       label={t("tasks.detail.next", { title: nextTask.title })}
-      onPress={() => navigation.dispatch(StackActions.replace("TaskDetail", { taskId: nextTask.id }))}
+      onPress={() =>
+        navigation.dispatch(StackActions.replace("TaskDetail", { taskId: nextTask.id }))
+      }
     />
   );
 }

@@ -19,7 +19,8 @@ type ProofSectionProps = {
   slotRef: Ref<View>;
 };
 
-export function ProofSection({ task, viewer, editable, ...slotProps }: ProofSectionProps) {
+export function ProofSection(props: ProofSectionProps) {
+  const { task, viewer, editable, highlightMissing, slotRef } = props;
   const { t, i18n } = useTranslation();
   const { choosePhotoSource, photoPickerSheet, uploadProgress } = useProofCapture(task);
   const { openPhotos, photoViewer } = usePhotoViewer();
@@ -40,9 +41,9 @@ export function ProofSection({ task, viewer, editable, ...slotProps }: ProofSect
       ) : (
         hasSlot && (
           <PhotoSlot
-            ref={slotProps.slotRef}
+            ref={slotRef}
             required={task.photoRequired}
-            highlightMissing={slotProps.highlightMissing}
+            highlightMissing={highlightMissing}
             disabled={!editable}
             onPress={choosePhotoSource}
           />

@@ -46,7 +46,11 @@ export function TaskChecklist(props: TaskChecklistProps) {
               <ListRow
                 title={item.text}
                 subtitle={formatSignOff(signOff, task, viewer, t, i18n.language)}
-                trailing={!item.checkedBy && <RequirementLabel required={item.required} highlighted={highlightMissing} />}
+                trailing={
+                  !item.checkedBy && (
+                    <RequirementLabel required={item.required} highlighted={highlightMissing} />
+                  )
+                }
                 checkbox={{
                   value: item.checkedBy !== null,
                   onChange: (checked) => onCheck(item, checked),

@@ -1,7 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { TaskCommentsSection } from "@/components/comments/TaskCommentsSection";
 import { DetailHeader } from "@/components/navigation/DetailHeader";
+import { TranslateAction } from "@/components/translation/TranslateAction";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
@@ -9,6 +11,7 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { useQueueTaskAction } from "@/hooks/tasks/use-task-actions";
 import { useTaskCompletion } from "@/hooks/tasks/use-task-completion";
 import { useTaskViewer } from "@/hooks/tasks/use-task-viewer";
+import { useTranslatedTask } from "@/hooks/tasks/use-translated-task";
 import { useBusinessDay } from "@/hooks/use-now";
 import { formatDay } from "@/lib/format";
 import { playHaptic } from "@/lib/haptics";
@@ -24,13 +27,23 @@ import { TaskMenu } from "./TaskMenu";
 import { TaskOutcomeSection } from "./TaskOutcomeSection";
 import { TaskSummary } from "./TaskSummary";
 
-export function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => unknown }) {
+type TaskDetailProps = { task: Task; onRefresh: () => unknown };
+
+export function TaskDetail({ task: originalTask, onRefresh }: TaskDetailProps) {
   const { t, i18n } = useTranslation();
+  const { task, translation } = useTranslatedTask(originalTask);
   const { isManager } = useMembership();
   const viewer = useTaskViewer();
   const queueAction = useQueueTaskAction();
-  const { completeTask, missingText, highlightMissing, scrollRef, contentRef, missingItemRef, photoSlotRef } =
-    useTaskCompletion(task);
+  const {
+    completeTask,
+    missingText,
+    highlightMissing,
+    scrollRef,
+    contentRef,
+    missingItemRef,
+    photoSlotRef,
+  } = useTaskCompletion(task);
   const editable = canWorkOn(task, useBusinessDay());
   const day = formatDay(task.businessDay, i18n.language, "long");
   const blockedText = editable ? missingText : t("tasks.detail.notStarted", { day });
@@ -53,7 +66,9 @@ export function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => u
           right={isManager && <TaskMenu task={task} />}
         />
       }
-      footerHint={blockedText && !isFinished(task) ? { icon: "info", text: blockedText } : undefined}
+      footerHint={
+        blockedText && !isFinished(task) ? { icon: "info", text: blockedText } : undefined
+      }
       footer={
         isFinished(task) ? (
           <NextTaskButton taskId={task.id} />
@@ -80,10 +95,12 @@ export function TaskDetail({ task, onRefresh }: { task: Task; onRefresh: () => u
         )}
         <RejectedChanges taskId={task.id} />
         {task.description ? <Text selectable>{task.description}</Text> : null}
+        <TranslateAction translation={translation} />
         {task.checklistItems.length > 0 && (
           <TaskChecklist {...sectionProps} missingItemRef={missingItemRef} onCheck={checkItem} />
         )}
         <ProofSection {...sectionProps} slotRef={photoSlotRef} />
+        <TaskCommentsSection taskId={task.id} />
       </View>
     </Screen>
   );

@@ -32,7 +32,10 @@ function useStatusText({ task, viewer, schedule = "none" }: TaskMetadataProps) {
       return t("tasks.status.skipped");
     case "done": {
       const signOff = { by: task.completedBy, name: task.completedByName, at: task.completedAt };
-      const parts = [t("tasks.status.done"), formatSignOff(signOff, task, viewer, t, i18n.language)];
+      const parts = [
+        t("tasks.status.done"),
+        formatSignOff(signOff, task, viewer, t, i18n.language),
+      ];
       return [...parts, ...(delaySeconds > 0 ? [delay] : [])].join(" · ");
     }
   }

@@ -33,7 +33,8 @@ function useOutcome(task: Task, viewer: TaskViewer): Outcome {
   const duration = formatDelay(delaySeconds, t, i18n.language);
   return {
     tone: delaySeconds > 0 ? "warning" : "success",
-    title: delaySeconds > 0 ? t("tasks.detail.doneLate", { duration }) : t("tasks.detail.doneOnTime"),
+    title:
+      delaySeconds > 0 ? t("tasks.detail.doneLate", { duration }) : t("tasks.detail.doneOnTime"),
     lines: [
       task.completedBy === viewer.membershipId
         ? t("tasks.detail.byYou", { time })

@@ -18,7 +18,10 @@ export function TaskSummary({ task, viewer }: { task: Task; viewer: TaskViewer }
 
   return (
     <View style={styles.chips}>
-      <Chip icon="clock" label={t("tasks.due", { time: formatTime(task.dueAt, viewer.timeZone) })} />
+      <Chip
+        icon="clock"
+        label={t("tasks.due", { time: formatTime(task.dueAt, viewer.timeZone) })}
+      />
       {getTaskStatus(task, viewer.now) === "overdue" && (
         <Badge tone="danger" icon="alert-circle" label={t("tasks.late", { duration })} />
       )}

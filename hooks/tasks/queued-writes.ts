@@ -1,6 +1,7 @@
 import { hasErrorCode } from "@/lib/api/errors";
 import { formatTime } from "@/lib/format";
 import { describeError, i18n } from "@/lib/i18n";
+import { uploadPhotos } from "@/lib/media/upload-photos";
 import type { QueuedWrite, QueueEntry, SendContext } from "@/lib/offline-queue/types";
 import type { TaskAction } from "@/lib/tasks/changes";
 import type { ServerTask } from "@/lib/tasks/types";
@@ -8,17 +9,14 @@ import type { ServerTask } from "@/lib/tasks/types";
 import { refreshOverdueGroups, storeTask } from "./cache";
 
 /** The entry's `groupId` is the task's id. */
-export type TaskPayload = TaskAction & {
-  taskTitle: string;
-  timeZone: string;
-  /** Set once the photo is uploaded. */
-  photoPath?: string;
-};
+export type TaskPayload = TaskAction & { taskTitle: string; timeZone: string };
 
 async function sendAction(
-  { id, groupId, locationId, occurredAt, payload }: QueueEntry<TaskPayload>,
-  { api, savePayload, reportProgress }: SendContext<TaskPayload>,
+  entry: QueueEntry<TaskPayload>,
+  context: SendContext<TaskPayload>,
 ): Promise<ServerTask> {
+  const { id, groupId, occurredAt, payload } = entry;
+  const { api } = context;
   const params = { path: { task_id: groupId } };
   switch (payload.kind) {
     case "check":
@@ -31,10 +29,7 @@ async function sendAction(
     case "undo":
       return api.post("/tasks/{task_id}/undo", { params, body: { id, occurredAt } });
     case "photo": {
-      const photoPath =
-        payload.photoPath ??
-        (await api.uploadMedia(payload.photo, locationId, { onProgress: reportProgress }));
-      await savePayload({ ...payload, photoPath });
+      const [photoPath = ""] = await uploadPhotos<typeof payload>({ ...entry, payload }, context);
       return api.put("/tasks/{task_id}/photo", { params, body: { photoPath, occurredAt } });
     }
   }
@@ -70,7 +65,7 @@ export const taskWrite: QueuedWrite<TaskPayload> = {
     return { title: i18n.t(`tasks.queue.${action}`), subtitle: payload.taskTitle };
   },
 
-  listFiles: (payload) => (payload.kind === "photo" ? [payload.photo] : []),
+  listFiles: (payload) => (payload.kind === "photo" ? payload.photos : []),
 };
 
 export const taskWrites: QueuedWrite[] = [taskWrite];

@@ -18,7 +18,7 @@ export function useProofCapture(task: Task) {
     .at(-1);
   const picker = usePhotoPicker({
     pickerId: PICKER_ID_PREFIX + task.id,
-    onPhotos: ([photo]) => photo && queueAction(task, { kind: "photo", photo }),
+    onPhotos: (photos) => queueAction(task, { kind: "photo", photos, photoPaths: [] }),
   });
   return { ...picker, uploadProgress: useSendProgress(photoEntry?.id) ?? undefined };
 }

@@ -1,10 +1,10 @@
-import type { LocalPhoto } from "../adapters/types";
+import type { PhotoPayload } from "../media/upload-photos";
 import { isFinished } from "./rules";
 import type { ServerTask, Task } from "./types";
 
 export type TaskAction =
   | { kind: "check"; itemId: string; checked: boolean }
-  | { kind: "photo"; photo: LocalPhoto }
+  | ({ kind: "photo" } & PhotoPayload)
   | { kind: "complete" | "undo" };
 
 export type TaskChange = TaskAction & { occurredAt: string };
@@ -36,7 +36,7 @@ function applyChange(task: Task, change: TaskChange, { id, displayName }: Author
     case "photo":
       return {
         ...task,
-        photo: change.photo,
+        photo: change.photos[0] ?? null,
         photoAddedBy: id,
         photoAddedByName: displayName,
         photoAddedAt: occurredAt,

@@ -16,7 +16,9 @@ export type TaskViewer = { membershipId: string; timeZone: string; now: number }
 
 export function formatDelay(seconds: number, t: TFunction, language: string): string {
   const dayCount = Math.floor((seconds * 1000) / DAY_MS);
-  return dayCount > 0 ? t("tasks.dayCount", { count: dayCount }) : formatDuration(seconds, language);
+  return dayCount > 0
+    ? t("tasks.dayCount", { count: dayCount })
+    : formatDuration(seconds, language);
 }
 
 /** The time alone on the task's own day, and with the date on any other. */

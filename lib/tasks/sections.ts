@@ -2,8 +2,7 @@ import { getTaskStatus, isFinished } from "./rules";
 import type { Task } from "./types";
 
 export type TaskSection = { tasks: Task[] } & (
-  | { kind: "overdue" | "finished" }
-  | { kind: "due"; dueAt: string }
+  { kind: "overdue" | "finished" } | { kind: "due"; dueAt: string }
 );
 
 /** Splits one day's tasks, given in due order, into overdue, each due time, and finished. */

@@ -15,6 +15,7 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useDayTasks, usePrefetchTomorrow } from "@/hooks/tasks/use-day-tasks";
 import { useOverdueGroups } from "@/hooks/tasks/use-overdue-tasks";
+import { usePrefetchThreads } from "@/hooks/tasks/use-prefetch-threads";
 import { useResumeProofCapture } from "@/hooks/tasks/use-proof-capture";
 import { useBusinessDay } from "@/hooks/use-now";
 import { formatDay } from "@/lib/format";
@@ -30,12 +31,13 @@ export function TodayScreen() {
   const today = useBusinessDay();
   const dayQuery = useDayTasks(today);
   const earlierCount = useOverdueGroups().data?.taskCount ?? 0;
-  usePrefetchTomorrow();
-  useResumeProofCapture();
-
   const tasks = dayQuery.data?.items ?? [];
   const ownTasks = tasks.filter((task) => task.isOwn);
   const teamProgress = getProgress(tasks);
+
+  usePrefetchTomorrow();
+  usePrefetchThreads(ownTasks);
+  useResumeProofCapture();
 
   const header = (
     <View style={styles.header}>
@@ -84,7 +86,10 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen padded={false} header={<LocationHeader title={formatDay(today, i18n.language, "long")} />}>
+    <Screen
+      padded={false}
+      header={<LocationHeader title={formatDay(today, i18n.language, "long")} />}
+    >
       <TaskSectionList
         tasks={ownTasks}
         header={header}

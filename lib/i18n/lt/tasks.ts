@@ -3,7 +3,12 @@ import type { LithuanianCatalog } from "../types";
 
 export const texts: LithuanianCatalog<typeof english.texts> = {
   status: { open: "Neatlikta", overdue: "Vėluoja", done: "Atlikta", skipped: "Praleista" },
-  recurrence: { none: "Vieną kartą", daily: "Kasdien", weekly: "Kas savaitę", monthly: "Kas mėnesį" },
+  recurrence: {
+    none: "Vieną kartą",
+    daily: "Kasdien",
+    weekly: "Kas savaitę",
+    monthly: "Kas mėnesį",
+  },
   checkKind: { cleaning: "Valymo patikra", safety: "Saugos patikra" },
   due: "Iki {{time}}",
   afterMidnight: "po vidurnakčio",

@@ -30,7 +30,7 @@ test("a queued check leaves a colleague's sign-off in place", () => {
 
 test("a queued photo meets the photo requirement", () => {
   const photo = { directory: "document", path: "a.jpg", mimeType: "image/jpeg" } as const;
-  const change: TaskChange = { kind: "photo", photo: { ...photo, width: 4, height: 3 }, occurredAt };
+  const change: TaskChange = { kind: "photo", photos: [photo], photoPaths: [], occurredAt };
 
   const result = applyChanges(createTask({ photoRequired: true }), [change], RUTA);
 
