@@ -16,7 +16,6 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { useDayTasks, usePrefetchTomorrow } from "@/hooks/tasks/use-day-tasks";
 import { useOverdueGroups } from "@/hooks/tasks/use-overdue-tasks";
 import { usePrefetchThreads } from "@/hooks/tasks/use-prefetch-threads";
-import { useResumeProofCapture } from "@/hooks/tasks/use-proof-capture";
 import { useBusinessDay } from "@/hooks/use-now";
 import { formatDay } from "@/lib/format";
 import { createLocationFilter } from "@/lib/query/query-client";
@@ -37,7 +36,6 @@ export function TodayScreen() {
 
   usePrefetchTomorrow();
   usePrefetchThreads(ownTasks);
-  useResumeProofCapture();
 
   const header = (
     <View style={styles.header}>
