@@ -47,6 +47,10 @@ export function formatTemperature(valueC: number, language: string): string {
   return formatNumber(valueC, language, Number.isInteger(valueC) ? 1 : undefined);
 }
 
+export function formatCelsius(valueC: number, language: string): string {
+  return `${formatTemperature(valueC, language)}\u00A0°C`;
+}
+
 /** Returns "0 to 5 °C". */
 export function formatLimits({ minC, maxC }: TemperatureLimits, language: string): string {
   return i18n.t("foodSafety.limits", {

@@ -1,0 +1,21 @@
+import { useTranslation } from "react-i18next";
+
+import { IconText } from "@/components/ui/IconText";
+import { isReceiptDelayed } from "@/lib/food-safety/readings";
+import { formatDateTime } from "@/lib/format";
+
+type ReceiptNoticeProps = {
+  occurredAt: string | null;
+  receivedAt?: string | null;
+  timeZone: string;
+};
+
+export function ReceiptNotice({ occurredAt, receivedAt, timeZone }: ReceiptNoticeProps) {
+  const { t, i18n } = useTranslation();
+  if (!occurredAt || !receivedAt || !isReceiptDelayed(occurredAt, receivedAt)) return null;
+  return (
+    <IconText icon="upload-cloud">
+      {t("foodSafety.received", { time: formatDateTime(receivedAt, timeZone, i18n.language) })}
+    </IconText>
+  );
+}

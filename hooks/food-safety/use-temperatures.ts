@@ -1,0 +1,63 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+
+import { useQueueEntries } from "@/hooks/offline-queue/use-offline-queue";
+import { useMembership } from "@/hooks/session/use-membership";
+import { useApi } from "@/hooks/session/use-session";
+import {
+  mergeReadings,
+  type Reading,
+  type TempLog,
+  toQueuedReading,
+} from "@/lib/food-safety/readings";
+
+import { storeTempLog } from "./cache";
+import { foodSafetyKeys } from "./keys";
+import { logTemperatureWrite } from "./queued-writes";
+
+export function useTemperatureUnits() {
+  const api = useApi();
+  const { locationId } = useMembership();
+  return useQuery({
+    queryKey: foodSafetyKeys.units(locationId),
+    queryFn: async () =>
+      (await api.get("/temperature-units", { params: { query: { locationId } } })).items,
+    staleTime: 0,
+    // Logging offline needs the units and their limits.
+    meta: { persistence: "essential" },
+  });
+}
+
+export function useTemperatureHistory(equipmentId: string) {
+  const api = useApi();
+  const { locationId } = useMembership();
+  return useInfiniteQuery({
+    queryKey: foodSafetyKeys.history(locationId, equipmentId),
+    queryFn: ({ pageParam }) =>
+      api.get("/temp-logs", { params: { query: { equipmentId, cursor: pageParam } } }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+    staleTime: 0,
+  });
+}
+
+/** Returns `logs` together with the unit's queued readings, newest first. */
+export function useReadings(equipmentId: string, logs: readonly TempLog[]): Reading[] {
+  const membership = useMembership();
+  const entries = useQueueEntries(logTemperatureWrite, equipmentId);
+  const queuedReadings = entries.map((entry) => toQueuedReading(entry, membership));
+  return mergeReadings<Reading>(queuedReadings, logs);
+}
+
+export function useMarkMistake() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ logId, reason }: { logId: string; reason: string }) =>
+      api.put("/temp-logs/{log_id}/mistake", {
+        params: { path: { log_id: logId } },
+        body: { reason },
+      }),
+    onSuccess: (log) => storeTempLog(queryClient, log),
+  });
+}

@@ -1,0 +1,56 @@
+import type { Schemas } from "@/lib/api/types";
+import { type BusinessDaySettings, getBusinessDay } from "@/lib/business-day";
+import type { QueueEntry } from "@/lib/offline-queue/types";
+import { isWithinLimits, type TemperatureLimits } from "@/lib/temperature";
+import { MINUTE_MS } from "@/lib/time-zone";
+
+export type TempLog = Schemas["TempLogResponse"];
+export type TemperatureUnit = Schemas["TemperatureUnitResponse"];
+
+/** The payload of a queued reading. Its entry's `groupId` is the equipment id. */
+export type ReadingPayload = TemperatureLimits & { unitName: string; valueC: number; note: string };
+
+/** A reading on the server, or one still in the queue. */
+export type Reading = Omit<TempLog, "locationId" | "equipmentId" | "loggedBy" | "receivedAt"> & {
+  receivedAt?: string;
+  queueEntry?: QueueEntry<ReadingPayload>;
+};
+
+export const MAX_NOTE_LENGTH = 2000;
+export const TREND_LENGTH = 7;
+const MAX_UNREPORTED_DELAY_MS = 10 * MINUTE_MS;
+
+export function toQueuedReading(
+  queueEntry: QueueEntry<ReadingPayload>,
+  author: { displayName: string; location: BusinessDaySettings },
+): Reading {
+  const { valueC, minC, maxC, note } = queueEntry.payload;
+  return {
+    id: queueEntry.id,
+    valueC,
+    minC,
+    maxC,
+    note,
+    pass: isWithinLimits(valueC, queueEntry.payload),
+    businessDay: getBusinessDay(queueEntry.occurredAt, author.location),
+    loggedAt: queueEntry.occurredAt,
+    loggedByName: author.displayName,
+    mistake: null,
+    queueEntry,
+  };
+}
+
+/** Returns each id once, newest first. Of two with the same id, the later argument wins. */
+export function mergeReadings<Item extends Pick<Reading, "id" | "loggedAt">>(
+  ...lists: (readonly Item[])[]
+): Item[] {
+  const itemsById = new Map(lists.flat().map((item) => [item.id, item]));
+  return [...itemsById.values()].sort(
+    (first, second) => Date.parse(second.loggedAt) - Date.parse(first.loggedAt),
+  );
+}
+
+/** Whether a record waited in a phone's queue long enough for the history to show both times. */
+export function isReceiptDelayed(occurredAt: string, receivedAt: string): boolean {
+  return Date.parse(receivedAt) - Date.parse(occurredAt) > MAX_UNREPORTED_DELAY_MS;
+}
