@@ -70,13 +70,21 @@ export function CheckCard({ check, timeZone, onPress }: CheckCardProps) {
             ))}
             {signOffs.length > MAX_SIGN_OFF_COUNT && (
               <IconText icon="more-horizontal">
-                {t("foodSafety.checks.moreSignOffs", { count: signOffs.length - MAX_SIGN_OFF_COUNT })}
+                {t("foodSafety.checks.moreSignOffs", {
+                  count: signOffs.length - MAX_SIGN_OFF_COUNT,
+                })}
               </IconText>
             )}
-            {signOffs.length === 0 && <IconText icon="camera">{t("foodSafety.checks.photo")}</IconText>}
+            {signOffs.length === 0 && (
+              <IconText icon="camera">{t("foodSafety.checks.photo")}</IconText>
+            )}
           </View>
           {photoPath && (
-            <MediaImage photo={photoPath} label={t("foodSafety.checks.photo")} style={styles.photo} />
+            <MediaImage
+              photo={photoPath}
+              label={t("foodSafety.checks.photo")}
+              style={styles.photo}
+            />
           )}
         </View>
       )}

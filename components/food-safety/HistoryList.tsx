@@ -59,7 +59,9 @@ export function HistoryList<Item extends { businessDay: string }>(props: History
       renderItem={({ item, index }) => (
         <View style={styles.item}>
           {item.businessDay !== items[index - 1]?.businessDay && (
-            <SectionHeader title={formatRelativeDay(item.businessDay, today, i18n.language, "long")} />
+            <SectionHeader
+              title={formatRelativeDay(item.businessDay, today, i18n.language, "long")}
+            />
           )}
           {renderItem(item)}
         </View>

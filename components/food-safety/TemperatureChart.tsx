@@ -26,7 +26,10 @@ export function TemperatureChart({ readings, limits }: TemperatureChartProps) {
   const [newest, oldest] = [plotted[0], plotted.at(-1)];
   if (!newest || !oldest) return null;
 
-  const samples = plotted.map(({ loggedAt, valueC }) => ({ position: Date.parse(loggedAt), valueC }));
+  const samples = plotted.map(({ loggedAt, valueC }) => ({
+    position: Date.parse(loggedAt),
+    valueC,
+  }));
   const size = { width, height: HEIGHT, inset: INSET };
   const { bandTop, bandBottom, points } = layOutPlot(samples, limits, size);
   const valuesC = plotted.map(({ valueC }) => valueC);

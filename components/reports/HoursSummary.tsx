@@ -13,14 +13,19 @@ export function HoursSummary({ totals }: { totals: Schemas["HoursReportTotals"] 
     <>
       <StatCard
         stats={[
-          { label: t("reports.hours.counted"), value: formatDuration(countedSeconds, i18n.language) },
+          {
+            label: t("reports.hours.counted"),
+            value: formatDuration(countedSeconds, i18n.language),
+          },
           { label: t("reports.hours.shifts"), value: totals.countedShiftCount },
         ]}
       />
       {reviewShiftCount > 0 && (
         <Banner
           icon="alert-circle"
-          title={t("reports.hours.review", { duration: formatDuration(reviewSeconds, i18n.language) })}
+          title={t("reports.hours.review", {
+            duration: formatDuration(reviewSeconds, i18n.language),
+          })}
           message={t("reports.hours.reviewShifts", { count: reviewShiftCount })}
         />
       )}

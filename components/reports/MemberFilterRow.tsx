@@ -35,7 +35,10 @@ export function MemberFilterRow({ members, value, onChange }: MemberFilterRowPro
         title={t("reports.hours.member")}
         subtitle={t("reports.hours.memberHint")}
         searchable={members.length >= MIN_SEARCHABLE_COUNT}
-        options={[{ value: null, label: t("reports.hours.everyone"), icon: "users" }, ...memberOptions]}
+        options={[
+          { value: null, label: t("reports.hours.everyone"), icon: "users" },
+          ...memberOptions,
+        ]}
         value={value?.membershipId ?? null}
         onSelect={(id) => onChange(members.find(({ membershipId }) => membershipId === id))}
         onClose={() => setSheetVisible(false)}

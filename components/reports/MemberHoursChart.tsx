@@ -16,7 +16,10 @@ type MemberHoursChartProps = { members: readonly Member[]; onOpen: (member: Memb
 /** A bar for each member, longest first. Hours awaiting review are a second segment. */
 export function MemberHoursChart({ members, onOpen }: MemberHoursChartProps) {
   const { t, i18n } = useTranslation();
-  const maxSeconds = Math.max(1, ...members.map((member) => member.countedSeconds + member.reviewSeconds));
+  const maxSeconds = Math.max(
+    1,
+    ...members.map((member) => member.countedSeconds + member.reviewSeconds),
+  );
   const getWidth = (seconds: number) => ({ width: `${(seconds / maxSeconds) * 100}%` as const });
   const sortedMembers = [...members].sort(
     (first, second) => second.countedSeconds - first.countedSeconds,

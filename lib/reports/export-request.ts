@@ -1,6 +1,6 @@
 import type { Schemas } from "@/lib/api/types";
 import { i18n } from "@/lib/i18n";
-import { splitWords } from "@/lib/text";
+import { foldText } from "@/lib/text";
 
 import type { DayRange } from "./range";
 
@@ -20,19 +20,29 @@ export type ReportFilter = DayRange & {
 const MIME_TYPES = { pdf: "application/pdf", csv: "text/csv" };
 
 /** Keeps a file name under the file systems' limit of 255 bytes. */
-const MAX_NAME_PART_LENGTH = 28;
+const MAX_NAME_PART_LENGTH = 60;
 
 export function getReportQuery({ locationId, from, to, allLocations, member }: ReportFilter) {
-  return { locationId, from, to, allLocations, ...(member && { membershipId: member.membershipId }) };
+  return {
+    locationId,
+    from,
+    to,
+    allLocations,
+    ...(member && { membershipId: member.membershipId }),
+  };
 }
 
 function toFileNamePart(name: string): string {
-  const characters = [...splitWords(name).join("-")];
-  return characters.slice(0, MAX_NAME_PART_LENGTH).join("");
+  const words = foldText(name).match(/[a-z0-9]+/g) ?? [];
+  return words.join("-").slice(0, MAX_NAME_PART_LENGTH);
 }
 
 export function buildExportRequest(kind: ReportKind, format: ExportFormat, filter: ReportFilter) {
-  const names = [i18n.t(`reports.${kind}.title`), filter.scopeName, filter.member?.displayName ?? ""];
+  const names = [
+    i18n.t(`reports.${kind}.title`),
+    filter.scopeName,
+    filter.member?.displayName ?? "",
+  ];
   const stem = [...names.map(toFileNamePart), filter.from, filter.to].filter(Boolean).join("_");
   const parameters = Object.entries({ ...getReportQuery(filter), format });
   const query = new URLSearchParams(parameters.map(([key, value]) => [key, String(value)]));

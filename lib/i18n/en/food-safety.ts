@@ -68,7 +68,13 @@ export const texts = {
   },
   checks: {
     due: "Due {{time}}",
-    outcomes: { due: "To do", signed: "Signed", late: "Late", skipped: "Skipped", missed: "Missed" },
+    outcomes: {
+      due: "To do",
+      signed: "Signed",
+      late: "Late",
+      skipped: "Skipped",
+      missed: "Missed",
+    },
     moreSignOffs_one: "{{count}} more sign-off",
     moreSignOffs_other: "{{count}} more sign-offs",
     photo: "Photo proof",
