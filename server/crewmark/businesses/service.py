@@ -71,11 +71,16 @@ def update_business(
     return build_business_response(context, business)
 
 
+def get_name_key(name: str) -> str:
+    """Keep letters and digits only: phone keyboards replace quotes and dashes as they are typed."""
+    return "".join(filter(str.isalnum, normalize("NFC", name.casefold()))) or name
+
+
 def delete_business(context: RequestContext, business_id: str, confirmed_name: str) -> None:
     """Delete the business. Foreign keys delete every record below it."""
     require_business_owner(context, business_id)
     name = context.session.get_one(Business, business_id).name
-    if normalize("NFC", confirmed_name.lower()) != normalize("NFC", name.lower()):
+    if get_name_key(confirmed_name) != get_name_key(name):
         raise UnprocessableError("business_name_mismatch", "name differs from the business's name.")
     context.session.execute(delete(Business).where(Business.id == business_id))
 
