@@ -24,7 +24,7 @@ export function NameSheet({
   onConfirm,
   ...sheetProps
 }: NameSheetProps) {
-  const { control, trigger, getValues } = useForm({
+  const { control, trigger, getValues, reset } = useForm({
     mode: "onChange",
     values: { name: initialName },
     resolver: zodResolver(formSchema),
@@ -32,6 +32,10 @@ export function NameSheet({
   return (
     <ConfirmSheet
       {...sheetProps}
+      onClose={() => {
+        reset();
+        sheetProps.onClose();
+      }}
       cancelLabel={null}
       validate={() => trigger("name", { shouldFocus: true })}
       onConfirm={() => onConfirm(getValues("name").trim())}

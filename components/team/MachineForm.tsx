@@ -34,7 +34,9 @@ export function MachineForm({ kind, member }: { kind: MachineKind; member?: Memb
   const defaultLimits = formatLimitTexts(savedLimits ?? TEMPERATURE_PRESETS.fridge, i18n.language);
   const startsWithLimits = member ? savedLimits !== null : kind === "equipment" && isModuleOn;
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: {
+    // `member` can be a cached copy that is refreshed while the form is open.
+    resetOptions: { keepDirtyValues: true },
+    values: {
       displayName: member?.displayName ?? "",
       roleTags: { selected: member?.roleTags ?? [], draft: "" },
       limits: startsWithLimits ? defaultLimits : null,

@@ -17,16 +17,20 @@ type RoleTagsSheetProps = {
   onSave: (roleTags: string[]) => Promise<unknown>;
 };
 
-export function RoleTagsSheet({ roleTags, onSave, ...sheetProps }: RoleTagsSheetProps) {
+export function RoleTagsSheet({ roleTags, visible, onClose, onSave }: RoleTagsSheetProps) {
   const { t } = useTranslation();
-  const { control, trigger, getValues } = useForm({
+  const { control, trigger, getValues, reset } = useForm({
     mode: "onChange",
     values: { roleTags: { selected: roleTags, draft: "" } },
     resolver: zodResolver(formSchema),
   });
   return (
     <ConfirmSheet
-      {...sheetProps}
+      visible={visible}
+      onClose={() => {
+        reset();
+        onClose();
+      }}
       title={t("team.roleTags.title")}
       confirmLabel={t("common.save")}
       cancelLabel={null}

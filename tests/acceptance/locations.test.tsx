@@ -51,7 +51,7 @@ test("acceptance check 8: switching location shows its team and tasks without si
 
 test("the overview names who is on shift, and a tap switches location", async () => {
   await openAllLocations();
-  await screen.findByText(/On shift: .*Rūta/);
+  await screen.findByText(/On shift: .*Jonas/);
   await press(/Riverside kiosk/);
 
   expect(await screen.findByRole("button", { name: /Riverside kiosk. Switch/ })).toBeVisible();

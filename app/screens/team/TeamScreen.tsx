@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { LocationHeader } from "@/components/navigation/LocationHeader";
+import { AttendanceView } from "@/components/shifts/AttendanceView";
 import { AddMemberSheet } from "@/components/team/AddMemberSheet";
 import { MembersView } from "@/components/team/MembersView";
 import { Button } from "@/components/ui/Button";
@@ -52,7 +53,7 @@ export function TeamScreen({ route }: StaticScreenProps<{ view?: TeamView } | un
         !team.isEmpty && <Button label={t("team.add.title")} icon="plus" onPress={openAddSheet} />
       }
     >
-      {showsMembers ? <MembersView team={team} onAdd={openAddSheet} /> : null}
+      {showsMembers ? <MembersView team={team} onAdd={openAddSheet} /> : <AttendanceView />}
       <AddMemberSheet visible={isAddSheetVisible} onClose={() => setAddSheetVisible(false)} />
     </Screen>
   );

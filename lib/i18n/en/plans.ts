@@ -2,7 +2,7 @@ export const texts = {
   title: "Modules",
   plan: "Plan",
   names: { free: "Free plan", paid: "Paid plan" },
-  peopleUsage: "{{used}} of {{limit}} people",
+  peopleUsage: "Plan usage: {{used}} of {{limit}}",
   people: "Active people",
   usage: "{{used}} of {{limit}}",
   countingRule:

@@ -5,7 +5,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   title: "Moduliai",
   plan: "Planas",
   names: { free: "Nemokamas planas", paid: "Mokamas planas" },
-  peopleUsage: "Žmonės: {{used}} iš {{limit}}",
+  peopleUsage: "Plano vietos: {{used}} iš {{limit}}",
   people: "Aktyvūs žmonės",
   usage: "{{used}} iš {{limit}}",
   countingRule:

@@ -48,7 +48,7 @@ test("settings", async ({ page, t, signIn, capture }) => {
 
   await tap(page, new RegExp(`^${t("settings.name")}`));
   await capture("settings/name-sheet");
-  await tap(page, t("common.save"));
+  await tap(page, t("common.close"));
   for (const name of ["notifications", "help", "privacy"] as const) {
     await tap(page, t(`settings.${name}.title`));
     await capture(`settings/${name}`, { height: 1100 });

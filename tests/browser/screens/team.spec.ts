@@ -44,7 +44,7 @@ test("an owner manages a member", async ({ page, t, signIn, capture }) => {
   await tap(page, t("common.cancel"));
   await tap(page, new RegExp(`^${t("team.roleTags.title")}`));
   await capture("team/role-tags-sheet");
-  await tap(page, t("common.save"));
+  await tap(page, t("common.close"));
   await tap(page, t("team.member.deactivate"));
   await capture("team/deactivate-sheet");
 });

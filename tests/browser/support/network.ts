@@ -46,7 +46,10 @@ export function createNetwork(page: Page, apiUrl: string) {
 
     /** Answers with `json`, for a state that the demo data cannot reach. */
     respond: (pattern: PathPattern, json: unknown, { method }: { method?: string } = {}) =>
-      intercept(pattern, method, (route) => route.fulfill({ json })),
+      intercept(pattern, method, async (route) =>
+        // The app needs the real response's server time header.
+        route.fulfill({ response: await route.fetch(), status: 200, json }),
+      ),
 
     hang: (pattern: PathPattern, { method }: { method?: string } = {}) =>
       intercept(pattern, method, (route) => {
