@@ -11,6 +11,7 @@ import { recordServerTime } from "@/lib/server-time";
 import { runRequest } from "./connection";
 import { ApiError, createResponseError, hasErrorCode, isConnectionError } from "./errors";
 import type { paths } from "./schema";
+import type { Schemas } from "./types";
 
 export const RETRY_DELAYS_MS = [500, 1500];
 /** A transfer reports no progress while the server processes or builds the file. */
@@ -28,6 +29,7 @@ type ApiMethod<Method extends HttpMethod> = <
 ) => Promise<MethodResponse<Client<paths>, Method, Path>>;
 
 type TransferCallbacks = { onProgress?: (fraction: number) => void; signal?: AbortSignal };
+type UploadRequest = TransferCallbacks & { kind?: Schemas["MediaKind"] };
 type DownloadRequest = TransferCallbacks & { path: string; fileName: string; mimeType: string };
 
 type ApiClientOptions = {
@@ -127,9 +129,15 @@ export function createApiClient({
     delete: createMethod("delete"),
 
     /** Resolves to the media path that a record can then attach. */
-    uploadMedia: (file: LocalFile, locationId: string, callbacks: TransferCallbacks = {}) =>
+    uploadMedia: (
+      file: LocalFile,
+      locationId: string,
+      { kind = "photo", ...callbacks }: UploadRequest = {},
+    ) =>
       runTransfer("/media", callbacks, async (options) => {
-        const result = await files.upload({ ...options, file, fields: { locationId } });
+        // A refusal, because the transfer would fail like a lost connection and be retried forever.
+        if (!files.exists(file)) throw new ApiError(422, "file_missing");
+        const result = await files.upload({ ...options, file, fields: { locationId, kind } });
         if (result.status >= 300) throwTransferError(result);
         return (JSON.parse(result.body) as { path: string }).path;
       }),
