@@ -16,8 +16,8 @@ ResultT = TypeVar("ResultT")
 # SQLite has one writer, and more reader threads only contend for the GIL.
 THREAD_COUNTS = {"sqlite": 1, "postgresql": 4}
 LOCK_TIMEOUT_SECONDS = 10
-# PostgreSQL's serialization_failure and deadlock_detected.
-RETRYABLE_SQL_STATES = ("40001", "40P01")
+# PostgreSQL reports a lost race as serialization_failure, deadlock_detected or unique_violation.
+RETRYABLE_SQL_STATES = ("40001", "40P01", "23505")
 
 
 def create_sqlite_engine(url: URL, begin_statement: str) -> Engine:
@@ -46,7 +46,7 @@ def create_postgresql_engine(url: URL, isolation_level: str) -> Engine:
     )
 
 
-def is_serialization_failure(error: BaseException) -> bool:
+def is_write_conflict(error: BaseException) -> bool:
     return (
         isinstance(error, DBAPIError)
         and getattr(error.orig, "sqlstate", None) in RETRYABLE_SQL_STATES
@@ -83,7 +83,7 @@ class Database:
             return function(session)
 
     @retry(
-        retry=retry_if_exception(is_serialization_failure),
+        retry=retry_if_exception(is_write_conflict),
         wait=wait_random_exponential(multiplier=0.005, max=0.2),
         stop=stop_after_delay(LOCK_TIMEOUT_SECONDS),
         reraise=True,
