@@ -11,6 +11,7 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { useClockOut } from "@/hooks/clock/use-clock";
 import { useDevicePosition } from "@/hooks/clock/use-device-position";
 import { useRunWhenReady } from "@/hooks/clock/use-run-when-ready";
+import { useMembership } from "@/hooks/session/use-membership";
 import { useMembershipAt } from "@/hooks/shifts/use-shifts";
 import { useIsOnline } from "@/hooks/use-connection";
 import { useNow } from "@/hooks/use-now";
@@ -23,6 +24,7 @@ import { getWorkedSeconds, TIMER_STEP_MS } from "@/lib/shifts/hours";
 import type { Shift } from "@/lib/shifts/types";
 
 import { ClockOutPosition } from "./ClockOutPosition";
+import { UnfinishedTasks } from "./UnfinishedTasks";
 
 /** A quick tap waits this long for a fix, so that it does not flag an ordinary shift. */
 const FIX_WAIT_TIMEOUT_MS = 4000;
@@ -32,6 +34,7 @@ export function ClockOutForm({ shift }: { shift: Shift }) {
   const toast = useToast();
   const navigation = useNavigation();
   const { location } = useMembershipAt(shift.locationId);
+  const selectedLocationId = useMembership().locationId;
   const now = useNow(TIMER_STEP_MS);
   const isOnline = useIsOnline();
   const clockOut = useClockOut(shift.id);
@@ -90,6 +93,7 @@ export function ClockOutForm({ shift }: { shift: Shift }) {
       ) : (
         <Banner icon="wifi-off" message={t("clock.card.clockOutOffline")} />
       )}
+      {location.id === selectedLocationId && <UnfinishedTasks />}
     </Screen>
   );
 }

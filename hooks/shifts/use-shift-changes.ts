@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
-import { randomUUID } from "expo-crypto";
 
 import { useApi } from "@/hooks/session/use-session";
+import { useRequestId } from "@/hooks/use-request-id";
 import type { Schemas } from "@/lib/api/types";
 
 import { useInvalidateShifts } from "./use-shifts";
@@ -18,27 +18,30 @@ function getParams(shiftId: string) {
 
 export function useAddShift() {
   const api = useApi();
+  const getRequestId = useRequestId();
   return useShiftMutation((fields: Omit<Schemas["ShiftCreate"], "id">) =>
-    api.post("/shifts", { body: { id: randomUUID(), ...fields } }),
+    api.post("/shifts", { body: { id: getRequestId(fields), ...fields } }),
   );
 }
 
 export function useCorrectShift(shiftId: string) {
   const api = useApi();
+  const getRequestId = useRequestId();
   return useShiftMutation((fields: Omit<Schemas["ShiftCorrection"], "id">) =>
     api.patch("/shifts/{shift_id}", {
       params: getParams(shiftId),
-      body: { id: randomUUID(), ...fields },
+      body: { id: getRequestId(fields), ...fields },
     }),
   );
 }
 
 export function useEndShift(shiftId: string, action: "clock-out" | "void") {
   const api = useApi();
+  const getRequestId = useRequestId();
   return useShiftMutation((reason: string) =>
     api.post(`/shifts/{shift_id}/${action}`, {
       params: getParams(shiftId),
-      body: { id: randomUUID(), reason },
+      body: { id: getRequestId({ reason }), reason },
     }),
   );
 }

@@ -115,7 +115,7 @@ export const texts = {
     },
     unfinishedTasks: "Unfinished tasks",
     due: "Due {{time}}",
-    noUnfinishedTasks: "No unfinished tasks",
+    overdue: "Overdue since {{time}}",
     done: "Clocked out after {{duration}}",
     doneFlagged: "Clocked out. A manager will review this shift.",
     addNote: "Add note",

@@ -119,7 +119,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     },
     unfinishedTasks: "Neatliktos užduotys",
     due: "Iki {{time}}",
-    noUnfinishedTasks: "Neatliktų užduočių nėra",
+    overdue: "Vėluoja nuo {{time}}",
     done: "Pamaina baigta. Dirbta {{duration}}",
     doneFlagged: "Pamaina baigta. Ją peržiūrės vadovas.",
     addNote: "Pridėti pastabą",
