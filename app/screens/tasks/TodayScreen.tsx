@@ -3,6 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ShiftStatusSection } from "@/components/clock/ShiftStatusSection";
 import { LocationHeader } from "@/components/navigation/LocationHeader";
 import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { ClosedDayBanner } from "@/components/tasks/ClosedDayBanner";
@@ -39,6 +40,7 @@ export function TodayScreen() {
 
   const header = (
     <View style={styles.header}>
+      <ShiftStatusSection />
       <QueryBoundary compact query={dayQuery} skeleton={<Skeleton shape="cards" />}>
         {({ closedReason }) => (
           <>
