@@ -1,6 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
 import { DetailHeader } from "@/components/navigation/DetailHeader";
-import { Screen } from "@/components/ui/Screen";
+import { QueryBoundary } from "@/components/query/QueryBoundary";
+import { InboxQuestionCard } from "@/components/questions/InboxQuestionCard";
+import { TranslationRequestRows } from "@/components/questions/TranslationRequestRows";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { listContentStyle, Screen } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { Skeleton } from "@/components/ui/Skeleton";
+import { useQuestions, useTranslationRequests } from "@/hooks/questions/use-questions";
+import { useTimeFormatter } from "@/hooks/questions/use-time-formatter";
+import { useMembership } from "@/hooks/session/use-membership";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { spacing } from "@/lib/theme";
 
 export function QuestionsInboxScreen() {
-  return <Screen header={<DetailHeader title="QuestionsInbox" />} />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const membership = useMembership();
+  const formatInstant = useTimeFormatter();
+  const [status, setStatus] = useState<"escalated" | "resolved">("escalated");
+  const query = useQuestions(status);
+  const requestsQuery = useTranslationRequests();
+  const refreshProps = usePullToRefresh(() =>
+    Promise.all([query.refetch(), requestsQuery.refetch()]),
+  );
+  useRefetchOnFocus(query);
+  useRefetchOnFocus(requestsQuery);
+  const requests = (status === "escalated" && requestsQuery.data) || [];
+
+  return (
+    <Screen
+      padded={false}
+      header={
+        <DetailHeader title={t("questions.inbox.title")} subtitle={membership.location.name} />
+      }
+    >
+      <View style={styles.filter}>
+        <SegmentedControl
+          value={status}
+          onChange={setStatus}
+          options={[
+            { value: "escalated", label: t("questions.inbox.escalated.tab") },
+            { value: "resolved", label: t("questions.inbox.resolved.tab") },
+          ]}
+        />
+      </View>
+      <QueryBoundary query={query} skeleton={<Skeleton shape="cards" padded />}>
+        {(questions) =>
+          questions.length + requests.length === 0 ? (
+            <EmptyState
+              icon="inbox"
+              title={t(`questions.inbox.${status}.emptyTitle`)}
+              message={t(`questions.inbox.${status}.emptyMessage`)}
+            />
+          ) : (
+            <FlashList
+              {...refreshProps}
+              key={status}
+              data={questions}
+              keyExtractor={(question) => question.id}
+              contentContainerStyle={listContentStyle}
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+              renderItem={({ item }) => (
+                <InboxQuestionCard
+                  question={item}
+                  time={formatInstant(item.createdAt)}
+                  viewerId={membership.id}
+                  onPress={() => navigation.navigate("Question", { questionId: item.id })}
+                />
+              )}
+              ListFooterComponent={
+                <TranslationRequestRows
+                  requests={requests}
+                  onPress={({ procedureId }) =>
+                    navigation.navigate("ProcedureEditor", { procedureId })
+                  }
+                />
+              }
+            />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

@@ -44,12 +44,16 @@ export const texts = {
   },
   inbox: {
     title: "Questions",
-    open: "Open",
-    replied: "Replied",
-    emptyOpenTitle: "No open questions",
-    emptyOpenMessage: "Questions that the handbook can't answer arrive here.",
-    emptyRepliedTitle: "No replies yet",
-    emptyRepliedMessage: "Replies stay here, ready to be saved as procedures.",
+    escalated: {
+      tab: "Open",
+      emptyTitle: "No open questions",
+      emptyMessage: "Questions that the handbook can't answer arrive here.",
+    },
+    resolved: {
+      tab: "Replied",
+      emptyTitle: "No replies yet",
+      emptyMessage: "Replies stay here, ready to be saved as procedures.",
+    },
     assignedToYou: "Sent to you",
     assignedTo: "With {{name}}",
     repliedBy: "Replied by {{name}}",
@@ -57,10 +61,10 @@ export const texts = {
     translationRequests: "Translations needed",
     askedIn_one: "{{language}} · asked by {{count}} person",
     askedIn_other: "{{language}} · asked by {{count}} people",
-    questions: "Waiting for a reply",
   },
   detail: {
     title: "Question",
+    didNotHelp: "The handbook gave an answer, but it didn't help.",
   },
 };
 

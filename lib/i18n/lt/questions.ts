@@ -46,12 +46,16 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   },
   inbox: {
     title: "Klausimai",
-    open: "Neatsakyti",
-    replied: "Atsakyti",
-    emptyOpenTitle: "Neatsakytų klausimų nėra",
-    emptyOpenMessage: "Čia patenka klausimai, į kuriuos žinyne nėra atsakymo.",
-    emptyRepliedTitle: "Atsakymų dar nėra",
-    emptyRepliedMessage: "Atsakymai lieka čia, juos galima išsaugoti kaip instrukcijas.",
+    escalated: {
+      tab: "Neatsakyti",
+      emptyTitle: "Neatsakytų klausimų nėra",
+      emptyMessage: "Čia patenka klausimai, į kuriuos žinyne nėra atsakymo.",
+    },
+    resolved: {
+      tab: "Atsakyti",
+      emptyTitle: "Atsakymų dar nėra",
+      emptyMessage: "Atsakymai lieka čia, juos galima išsaugoti kaip instrukcijas.",
+    },
     assignedToYou: "Perduota jums",
     assignedTo: "Gavo {{name}}",
     repliedBy: "Atsakė {{name}}",
@@ -61,10 +65,10 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     askedIn_few: "{{language}} · klausė {{count}} žmonės",
     askedIn_many: "{{language}} · klausė {{count}} žmogaus",
     askedIn_other: "{{language}} · klausė {{count}} žmonių",
-    questions: "Laukia atsakymo",
   },
   detail: {
     title: "Klausimas",
+    didNotHelp: "Žinynas atsakymą pateikė, bet jis nepadėjo.",
   },
 };
 

@@ -1,0 +1,75 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Banner } from "@/components/ui/Banner";
+import { Card } from "@/components/ui/Card";
+import { Divider } from "@/components/ui/Divider";
+import { IconText } from "@/components/ui/IconText";
+import { ListRow } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
+import { formatDay } from "@/lib/format";
+import type { Question, Quotation } from "@/lib/questions/types";
+import { colors, spacing } from "@/lib/theme";
+import { toWallClock } from "@/lib/time-zone";
+
+import { QuotedBlock } from "./QuotedBlock";
+
+type AnswerCardProps = {
+  question: Question;
+  quotation: Quotation;
+  timeZone: string;
+  onOpenProcedure: (procedureId: string) => void;
+};
+
+export function AnswerCard({ question, quotation, timeZone, onOpenProcedure }: AnswerCardProps) {
+  const { t, i18n } = useTranslation();
+  const { source } = quotation;
+  const updatedDay = toWallClock(quotation.updatedAt, timeZone).day;
+  const isSameYear = updatedDay.slice(0, 4) === question.createdAt.slice(0, 4);
+
+  return (
+    <Card padding="none">
+      <View style={styles.body}>
+        <Text variant="overline" tone="success">
+          {t("questions.answer.heading")}
+        </Text>
+        {question.quotationState === "changed" && (
+          <Banner message={t("questions.answer.changed")} />
+        )}
+        {source !== "handbook" && (
+          // In the question's language, which can differ from the app's.
+          <Banner
+            tone="accent"
+            icon="globe"
+            message={t(`questions.answer.${source}`, { lng: question.language })}
+          />
+        )}
+        <View>
+          {quotation.blocks.map((block, index) => (
+            <QuotedBlock key={index} block={block} />
+          ))}
+        </View>
+        {!quotation.isWholeProcedure && (
+          <IconText icon="info">{t("questions.answer.partOfProcedure")}</IconText>
+        )}
+      </View>
+      <Divider />
+      <View style={styles.citation}>
+        <ListRow
+          icon="book-open"
+          iconTone="accent"
+          title={quotation.title}
+          subtitle={t("questions.answer.updated", {
+            date: formatDay(updatedDay, i18n.language, isSameYear ? "short" : "year"),
+          })}
+          onPress={() => onOpenProcedure(quotation.procedureId)}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: spacing.sm, padding: spacing.lg, paddingBottom: spacing.md },
+  citation: { backgroundColor: colors.inset },
+});
