@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Markdown } from "@/components/handbook/Markdown";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
 import { Divider } from "@/components/ui/Divider";
@@ -11,8 +12,6 @@ import { formatDay } from "@/lib/format";
 import type { Question, Quotation } from "@/lib/questions/types";
 import { colors, spacing } from "@/lib/theme";
 import { toWallClock } from "@/lib/time-zone";
-
-import { QuotedBlock } from "./QuotedBlock";
 
 type AnswerCardProps = {
   question: Question;
@@ -44,11 +43,15 @@ export function AnswerCard({ question, quotation, timeZone, onOpenProcedure }: A
             message={t(`questions.answer.${source}`, { lng: question.language })}
           />
         )}
-        <View>
-          {quotation.blocks.map((block, index) => (
-            <QuotedBlock key={index} block={block} />
-          ))}
-        </View>
+        {quotation.blocks.map(({ markdown, stepNumber, isHighlighted }, index) => (
+          <View
+            key={index}
+            accessible={isHighlighted}
+            accessibilityHint={isHighlighted ? t("questions.answer.matchingStep") : undefined}
+          >
+            <Markdown markdown={markdown} stepNumber={stepNumber} highlighted={isHighlighted} />
+          </View>
+        ))}
         {!quotation.isWholeProcedure && (
           <IconText icon="info">{t("questions.answer.partOfProcedure")}</IconText>
         )}

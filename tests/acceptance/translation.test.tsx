@@ -1,0 +1,58 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { launchApp, press, setUpServer } from "@/tests/support/app";
+
+const server = setUpServer({ demo: true });
+
+const REPLY = "Yes, in the storeroom, until six.";
+const UKRAINIAN_REPLY = "Так, у коморі, до шостої.";
+
+async function openFromMore(email: string, rowName: string) {
+  const phone = await launchApp(server, email);
+  await press("More", "tab");
+  await press(rowName);
+  return phone;
+}
+
+async function translateIntoUkrainian() {
+  await press("Translate");
+  await press("Українська");
+}
+
+test("a reply is translated, and the original can be shown again", async () => {
+  await openFromMore("staff@example.com", "My questions");
+  await translateIntoUkrainian();
+  await screen.findByText(UKRAINIAN_REPLY);
+  await press("Show original");
+
+  expect(await screen.findByText(REPLY)).toBeVisible();
+});
+
+test("a failed translation keeps the original until the connection is back", async () => {
+  const { controls } = await openFromMore("staff@example.com", "My questions");
+  await screen.findByRole("button", { name: "Translate" });
+  await act(async () => controls.setOnline(false));
+  await translateIntoUkrainian();
+  await screen.findByText("Couldn't translate");
+  expect(screen.getByText(REPLY)).toBeVisible();
+
+  await act(async () => controls.setOnline(true));
+  expect(await screen.findByText(UKRAINIAN_REPLY)).toBeVisible();
+});
+
+test("the interface is translated into one of the location's languages", async () => {
+  await openFromMore("staff@example.com", "Settings");
+  await press(/^Language/);
+  await press(/Українська/, "radio");
+
+  expect(await screen.findByText("Мова")).toBeVisible();
+});
+
+test("a manager adds a translation language to the location", async () => {
+  await openFromMore("manager@example.com", "Location settings");
+  await press(/^Translation languages/);
+  await press("Polski", "checkbox");
+  await press("Save");
+
+  expect(await screen.findByText("Українська, Polski")).toBeVisible();
+});
