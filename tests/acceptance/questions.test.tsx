@@ -82,7 +82,10 @@ test("acceptance check 10: an uncovered question reaches the manager's inbox and
   await openInbox();
   expect(await screen.findByText(UNCOVERED_QUESTION)).toBeVisible();
   expect(await server.getPushes()).toContainEqual(
-    expect.objectContaining({ title: "Rūta Kazlauskaitė has a question", body: UNCOVERED_QUESTION }),
+    expect.objectContaining({
+      title: "Rūta Kazlauskaitė has a question",
+      body: UNCOVERED_QUESTION,
+    }),
   );
 });
 

@@ -6,6 +6,7 @@ from textwrap import shorten
 from crewmark.context import RequestContext
 from crewmark.errors import ConflictError
 from crewmark.handbook.models import Procedure, ProcedureStatus
+from crewmark.handbook.service import require_handbook_capacity
 from crewmark.members.access import require_manager
 from crewmark.members.models import Membership
 from crewmark.questions.access import require_question
@@ -25,6 +26,7 @@ def save_reply_as_procedure(context: RequestContext, question_id: str) -> Questi
     if not question.reply:
         raise ConflictError("question_not_resolved", "The question has no reply to save.")
     if not question.saved_procedure_id:
+        require_handbook_capacity(context, question.location_id)
         asker_name = context.session.get_one(Membership, question.asker_id).display_name
         text = " ".join(remove_name(question.text, asker_name).split())
         reply = remove_name(question.reply, asker_name)

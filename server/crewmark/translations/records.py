@@ -6,8 +6,7 @@ from dataclasses import dataclass, field
 from crewmark.comments.models import Comment
 from crewmark.context import RequestContext
 from crewmark.errors import NotFoundError
-from crewmark.handbook.models import Procedure, ProcedureStatus
-from crewmark.members.access import require_member
+from crewmark.handbook.access import require_procedure
 from crewmark.questions.access import require_question
 from crewmark.tasks.visibility import require_task
 from crewmark.translations.languages import find_offering_location
@@ -44,12 +43,7 @@ def _load_task(context: RequestContext, task_id: str) -> SourceRecord:
 
 
 def _load_procedure(context: RequestContext, procedure_id: str) -> SourceRecord:
-    procedure = context.session.get(Procedure, procedure_id)
-    if not procedure or not (
-        require_member(context, procedure.location_id).is_manager
-        or procedure.status == ProcedureStatus.PUBLISHED
-    ):
-        raise NotFoundError("Procedure")
+    procedure, _ = require_procedure(context, procedure_id)
     return SourceRecord(
         procedure.location_id, procedure.body_markdown, procedure.title, language=procedure.language
     )

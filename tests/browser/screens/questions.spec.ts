@@ -82,7 +82,10 @@ test("a manager replies from the inbox", async ({ page, t, signIn, capture }) =>
   await expect(page.getByText(t("questions.reply.saveHint"))).toBeVisible();
   await capture("questions/replied");
 
-  await page.getByRole("button", { name: t("common.back") }).last().click();
+  await page
+    .getByRole("button", { name: t("common.back") })
+    .last()
+    .click();
   await page.getByRole("radio", { name: t("questions.inbox.resolved.tab"), exact: true }).click();
   await expect(page.getByRole("button", { name: /park my bike/ })).toBeVisible();
   await capture("questions/inbox-replied");

@@ -1,4 +1,7 @@
 import type { Locator, Page } from "@playwright/test";
+import type { TFunction } from "i18next";
+
+import type { catalogs } from "@/lib/i18n/catalogs";
 
 type Role = Parameters<Page["getByRole"]>[0];
 
@@ -13,4 +16,14 @@ export async function openTab(page: Page, name: string) {
 /** Answers the picker that a user with several locations gets after sign-in. */
 export async function pickLocation(page: Page, name = "Old Town café") {
   await tap(page, new RegExp(name));
+}
+
+type MoreRow = keyof typeof catalogs.en.navigation.more;
+
+export async function openFromMore(page: Page, t: TFunction, row: MoreRow) {
+  await page.getByRole("tab", { name: t("navigation.tabs.More") }).click();
+  await page
+    .getByText(t(`navigation.more.${row}`), { exact: true })
+    .last()
+    .click();
 }
