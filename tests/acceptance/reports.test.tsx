@@ -17,8 +17,8 @@ async function openLastWeek() {
 }
 
 async function waitForSharedFile({ controls }: Phone) {
-  await waitFor(() => expect(controls.getSharedFiles()).toHaveLength(1));
-  const { name, base64 } = controls.getSharedFiles()[0]!;
+  await waitFor(() => expect(controls.getState().sharedFiles).toHaveLength(1));
+  const { name, base64 } = controls.getState().sharedFiles[0]!;
   return { name, text: Buffer.from(base64, "base64").toString() };
 }
 
