@@ -15,6 +15,8 @@ import { TimelineDivider } from "./TimelineDivider";
 /** Within this share of its height from the end, the list follows new rows. */
 const FOLLOW_THRESHOLD = 0.2;
 const CONTENT_POSITION = { autoscrollToBottomThreshold: FOLLOW_THRESHOLD };
+/** For 100 ms after mounting or a change of data, FlashList's own scrolling overrides any other. */
+const LIST_SETTLE_MS = 150;
 
 export type TimelineRef = FlashListRef<TimelineRow>;
 
@@ -46,11 +48,9 @@ export function Timeline(props: TimelineProps) {
   const highlightedIndex = rows.findIndex((row) => row.key === highlightedId);
   useEffect(() => {
     if (highlightedIndex < 0) return;
-    void listRef.current?.scrollToIndex({
-      index: highlightedIndex,
-      viewPosition: 0.3,
-      animated: true,
-    });
+    const position = { index: highlightedIndex, viewPosition: 0.3, animated: true };
+    const timer = setTimeout(() => listRef.current?.scrollToIndex(position), LIST_SETTLE_MS);
+    return () => clearTimeout(timer);
   }, [highlightedIndex, listRef]);
 
   const renderRow = useCallback(

@@ -37,13 +37,13 @@ export function MediaImage({ photo, size = "thumbnail", label, style }: MediaIma
       {hasFailed && isFull && <Text tone="inverse">{t("media.loadFailed")}</Text>}
       {isFull && (
         // It is usually cached, so it shows at once, and offline too.
-        <Image source={thumbnail} alt="" contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image source={thumbnail} accessibilityLabel="" contentFit="contain" style={StyleSheet.absoluteFill} />
       )}
       {!hasFailed && (
         <Image
           source={source}
           recyclingKey={source.uri}
-          alt={label ?? ""}
+          accessibilityLabel={label ?? ""}
           accessible={label !== undefined}
           contentFit={isFull ? "contain" : "cover"}
           allowDownscaling={!isFull}

@@ -1,0 +1,174 @@
+import type { Locator, Page } from "@playwright/test";
+
+import { findDemoThread } from "@/tests/support/demo-thread";
+import type { Api } from "@/tests/support/server-api";
+
+import { expect, test as baseTest } from "../support";
+
+type DemoThread = Awaited<ReturnType<typeof findDemoThread>>;
+
+const test = baseTest.extend<{
+  /** The thread as Marta, a manager, reaches it through the API. */
+  findThread: (title?: string) => Promise<DemoThread>;
+  openThread: (thread: DemoThread, email?: string) => Promise<void>;
+  composer: Locator;
+}>({
+  findThread: ({ server, page: _page }, use) =>
+    use(async (title) => findDemoThread(await server.signIn("manager@example.com"), title)),
+  composer: ({ page, t }, use) => use(page.getByRole("textbox", { name: t("comments.composer.label") })),
+  openThread: ({ page, signIn, device }, use) =>
+    use(async (thread, email = "staff@example.com") => {
+      await signIn(email);
+      await expect(page.getByRole("tab").first()).toBeVisible();
+      await device.tapPush(thread.push);
+    }),
+});
+
+const getTimeline = (page: Page) => page.getByTestId("timeline");
+const findComment = (page: Page, text: string) =>
+  getTimeline(page).getByText(text, { exact: true }).last();
+const longPress = (locator: Locator) => locator.click({ delay: 700 });
+
+test("a thread, offline and with a mention", async ({ page, t, device, capture, findThread, openThread, composer }) => {
+  await openThread(await findThread());
+  await expect(findComment(page, "Got it, thanks.")).toBeVisible();
+  await capture("comments/thread");
+
+  await longPress(getTimeline(page).getByText("new beans today"));
+  await page.getByRole("button", { name: t("comments.actions.reply") }).click();
+  await expect(composer).toBeFocused();
+  await composer.pressSequentially("Is 18 g still right @Ma");
+  await expect(page.getByRole("button", { name: /Marta Balčiūnė/ }).last()).toBeVisible();
+  await capture("comments/mention", { height: 560 });
+
+  await page.getByRole("button", { name: /Marta Balčiūnė/ }).last().click();
+  await composer.pressSequentially("?");
+  await expect(composer).toHaveValue("Is 18 g still right @Marta ?");
+  await device.setOnline(false);
+  await page.getByRole("button", { name: t("common.send"), exact: true }).click();
+  await expect(page.getByText(t("comments.delivery.waiting"))).toBeInViewport();
+  await capture("comments/offline");
+});
+
+test("actions, reactions and editing", async ({ page, t, capture, findThread, openThread, composer }) => {
+  await openThread(await findThread());
+  await longPress(page.getByRole("checkbox", { name: t("comments.reactions.like") }));
+  await expect(page.getByRole("heading", { name: t("comments.reactions.title") })).toBeVisible();
+  await capture("comments/reactions");
+  await page.getByRole("button", { name: t("common.close") }).click();
+
+  await longPress(findComment(page, "Got it, thanks."));
+  await expect(page.getByRole("button", { name: t("common.copy") })).toBeVisible();
+  await capture("comments/menu");
+  await page.getByRole("button", { name: t("common.edit") }).click();
+  await expect(composer).toHaveValue("Got it, thanks.");
+  await composer.fill("Much too long. ".repeat(134));
+  await capture("comments/editing-too-long");
+});
+
+test("photos", async ({ page, t, device, capture, findThread, openThread, composer }) => {
+  await openThread(await findThread());
+  await device.setNextPhotos(["counter", "fridge-shelf", "coffee-machine"]);
+  await page.getByRole("button", { name: t("comments.composer.addPhoto") }).click();
+  await page.getByRole("button", { name: t("media.chooseFromLibrary") }).click();
+  await composer.fill("All set.\nManual: https://example.com/grinder");
+  await page.getByRole("checkbox", { name: t("comments.handover.toggle") }).click();
+  await capture("comments/draft-photos");
+
+  await page.getByRole("button", { name: t("common.send"), exact: true }).click();
+  await expect(page.getByText(t("comments.handover.marked"))).toBeInViewport();
+  await capture("comments/photos");
+
+  await page.getByRole("button", { name: t("media.openPhoto", { number: 2, total: 3 }) }).click();
+  await expect(page.getByText("2 / 3")).toBeVisible();
+  await capture("comments/viewer");
+  const photo = page.getByRole("img", { name: t("media.photoNumber", { number: 2, total: 3 }) });
+  await page.mouse.dblclick(195, 420, { delay: 30 });
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(900);
+});
+
+test("a refused camera", async ({ page, t, device, capture, findThread, openThread }) => {
+  await device.setPermission("camera", "blocked");
+  await openThread(await findThread());
+  await page.getByRole("button", { name: t("comments.composer.addPhoto") }).click();
+  await page.getByRole("button", { name: t("media.takePhoto") }).click();
+  await expect(page.getByText(t("media.permission.title"))).toBeVisible();
+  await capture("comments/camera-blocked");
+});
+
+test("a handover on an empty thread", async ({ page, t, capture, findThread, openThread }) => {
+  await openThread(await findThread("Close the till"));
+  await expect(page.getByText(t("comments.empty.title"))).toBeVisible();
+  await capture("comments/handover");
+});
+
+test("a rejected comment", async ({ page, t, network, capture, findThread, openThread, composer }) => {
+  await openThread(await findThread("Sanitize the counters"));
+  await network.fail(/comments$/, { method: "POST", status: 422, code: "media_not_found" });
+  await composer.fill("The spray is nearly empty.");
+  await page.getByRole("button", { name: t("common.send"), exact: true }).click();
+  await expect(getTimeline(page).getByRole("button", { name: t("common.retry") })).toBeVisible();
+  await capture("comments/rejected");
+});
+
+test("loading, a failure and no access", async ({ page, t, network, capture, findThread, openThread }) => {
+  const thread = await findThread();
+  await network.hang(/comments/);
+  await openThread(thread);
+  await expect(page.getByRole("progressbar", { name: t("common.loading") }).last()).toBeVisible();
+  await capture("comments/loading");
+  await network.restore();
+
+  await network.fail(/comments/);
+  await openThread(thread);
+  await expect(page.getByText(t("common.errorState.title"))).toBeVisible();
+  await capture("comments/error");
+  await network.restore();
+
+  await openThread(thread, "tomas@example.com");
+  await expect(page.getByText(t("common.noAccess.title"))).toBeVisible();
+  await capture("comments/no-access");
+});
+
+test.describe("a long thread", () => {
+  async function createLongThread(thread: DemoThread, reader: Api) {
+    const first = await thread.post("Note 0");
+    for (let index = 1; index < 130; index++) await thread.post(`Note ${index}`);
+    const last = await thread.post("See above", { replyToId: first.id });
+    await reader.put(`/tasks/${thread.taskId}/read-marker`, { commentId: last.id });
+    return thread;
+  }
+
+  test("keeps its position while comments arrive and older pages load", async ({ page, t, server, network, capture, findThread, openThread }) => {
+    const thread = await createLongThread(await findThread(), await server.signIn("staff@example.com"));
+    await network.hang(/cursor=/);
+    await openThread(thread);
+    await expect(findComment(page, "See above")).toBeInViewport();
+    await thread.post("Followed");
+    await expect(findComment(page, "Followed")).toBeInViewport();
+
+    await getTimeline(page).hover();
+    await page.mouse.wheel(0, -700);
+    await expect(page.getByRole("button", { name: t("comments.jumpToLatest") })).toBeVisible();
+    const anchor = findComment(page, "Note 95");
+    await expect(anchor).toBeInViewport();
+    await capture("comments/scrolled-up");
+    const top = (await anchor.boundingBox())?.y;
+
+    await network.restore();
+    await thread.post("Not followed");
+    const newButton = page.getByRole("button", { name: t("comments.newComments", { count: 1 }) });
+    await expect(newButton).toBeVisible();
+    expect((await anchor.boundingBox())?.y).toBe(top);
+    await capture("comments/new-comments");
+    await newButton.click();
+    await expect(findComment(page, "Not followed")).toBeInViewport();
+  });
+
+  test("a quote scrolls to an original on an older page", async ({ page, server, capture, findThread, openThread }) => {
+    await openThread(await createLongThread(await findThread(), await server.signIn("staff@example.com")));
+    await page.getByRole("button", { name: /Note 0/ }).click();
+    await expect(findComment(page, "Note 0")).toBeInViewport();
+    await capture("comments/quote-revealed");
+  });
+});
