@@ -23,12 +23,14 @@ import { DeliveryStatus } from "./DeliveryStatus";
 import { QuoteText } from "./QuoteText";
 import { ReactionBar } from "./ReactionBar";
 import { SwipeToReply } from "./SwipeToReply";
+import { TranslatedCommentText } from "./TranslatedCommentText";
 
 /** What every row of a thread shares. Keep its identity stable: rows are memoized. */
 export type RowContext = {
   selfId: string;
   timeZone: string;
   permissions: ThreadPermissions;
+  translatedIds: string[];
   openMenu: (comment: DisplayComment) => void;
   runAction: (action: CommentAction, comment: DisplayComment) => void;
   toggleReaction: (comment: DisplayComment, kind: ReactionKind) => void;
@@ -66,6 +68,7 @@ export const CommentRow = memo(function CommentRow({
     const action = actions.find((candidate) => candidate === name);
     return action ? context.runAction(action, comment) : openMenu();
   };
+  const Body = context.translatedIds.includes(comment.id) ? TranslatedCommentText : CommentText;
   const readerNames = comment.readers.map((reader) => getFirstName(reader.name));
 
   return (
@@ -104,18 +107,22 @@ export const CommentRow = memo(function CommentRow({
           {comment.deletedAt ? (
             <IconText icon="slash">{t("comments.deleted")}</IconText>
           ) : (
-            <View
+            <Body
+              comment={comment}
               accessible
               accessibilityHint={`${comment.authorName}, ${time}`}
               accessibilityActions={accessibilityActions}
               onAccessibilityAction={(event) =>
                 runAccessibilityAction(event.nativeEvent.actionName)
               }
-            >
-              <CommentText comment={comment} />
-            </View>
+            />
           )}
-          <PhotoGrid photos={comment.photos} onOpen={context.openPhotos} onLongPress={openMenu} />
+          <PhotoGrid
+            recordId={comment.id}
+            photos={comment.photos}
+            onOpen={context.openPhotos}
+            onLongPress={openMenu}
+          />
           <ReactionBar
             reactions={comment.reactions}
             selfId={context.selfId}
@@ -154,7 +161,7 @@ export const CommentRow = memo(function CommentRow({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  grouped: { paddingTop: 0 },
+  grouped: { paddingTop: 2 },
   pressed: { backgroundColor: colors.pressed },
   highlighted: { backgroundColor: tones.warning.badge },
   quote: { paddingLeft: spacing.sm, borderLeftWidth: 3, borderLeftColor: colors.outline },

@@ -1,7 +1,7 @@
 import { openBrowserAsync } from "expo-web-browser";
 import { StyleSheet } from "react-native";
 
-import { Text } from "@/components/ui/Text";
+import { Text, type TextProps } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/ToastProvider";
 import { listStoredMentions } from "@/lib/comments/mentions";
 import { splitIntoSegments } from "@/lib/comments/segments";
@@ -9,15 +9,15 @@ import type { DisplayComment } from "@/lib/comments/timeline";
 import { describeError } from "@/lib/i18n";
 import { colors } from "@/lib/theme";
 
-type CommentTextProps = { comment: DisplayComment; numberOfLines?: number };
+type CommentTextProps = TextProps & { comment: DisplayComment };
 
-export function CommentText({ comment, numberOfLines }: CommentTextProps) {
+export function CommentText({ comment, ...textProps }: CommentTextProps) {
   const toast = useToast();
   const openLink = (url: string) =>
     openBrowserAsync(url).catch((error) => toast.error(describeError(error)));
 
   return (
-    <Text tone={comment.delivery ? "secondary" : "primary"} numberOfLines={numberOfLines}>
+    <Text tone={comment.delivery ? "secondary" : "primary"} {...textProps}>
       {splitIntoSegments(comment.text, listStoredMentions(comment)).map(({ kind, text }, index) => {
         if (kind === "text") return text;
         return kind === "link" ? (

@@ -24,13 +24,12 @@ import { describeError, getErrorText } from "@/lib/i18n";
 import { colors, spacing } from "@/lib/theme";
 
 import { CommentPreview } from "./CommentPreview";
-import { HandoverCard } from "./HandoverCard";
 import { OpenThreadRow, WriteCommentRow } from "./SectionRows";
 
 const POLL_INTERVAL_MS = 5000;
 const PREVIEW_COUNT = 2;
 
-/** For Task detail: the handover, the latest comments, and a way to write one. */
+/** For Task detail: the latest comments, and a way to write one. */
 export function TaskCommentsSection({ taskId }: { taskId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -67,7 +66,6 @@ export function TaskCommentsSection({ taskId }: { taskId: string }) {
           )
         }
       />
-      <HandoverCard comments={thread.pinned.map(toDisplay)} {...previewProps} />
       <RowGroup>
         {!query.data && (
           <ListRow

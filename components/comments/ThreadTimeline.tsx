@@ -7,6 +7,7 @@ import type { ThreadScope } from "@/hooks/comments/thread-queries";
 import { usePendingReactions } from "@/hooks/comments/use-comment-mutations";
 import { useOlderComments } from "@/hooks/comments/use-older-comments";
 import { useReadState } from "@/hooks/comments/use-read-state";
+import type { TimelineRef } from "@/hooks/comments/use-timeline-position";
 import { useNow } from "@/hooks/use-now";
 import { buildTimeline, type DisplayComment } from "@/lib/comments/timeline";
 import type { Thread } from "@/lib/comments/types";
@@ -14,7 +15,7 @@ import { toWallClock } from "@/lib/time-zone";
 
 import type { RowContext } from "./CommentRow";
 import { ThreadIntro } from "./ThreadIntro";
-import { Timeline, type TimelineRef } from "./Timeline";
+import { Timeline } from "./Timeline";
 
 type ThreadTimelineProps = {
   scope: ThreadScope;
@@ -35,7 +36,11 @@ export function ThreadTimeline(props: ThreadTimelineProps) {
   const now = useNow();
   const thread = usePendingReactions(props.thread);
   const olderComments = useOlderComments(scope);
-  const { firstUnreadId, newCount, markSeen } = useReadState(scope, thread, props.isCurrent);
+  const { firstUnreadId, openingRevision, newCount, markSeen } = useReadState(
+    scope,
+    thread,
+    props.isCurrent,
+  );
   const rows = useMemo(
     () => buildTimeline({ thread, queuedComments, selfId, timeZone, firstUnreadId }),
     [firstUnreadId, queuedComments, selfId, thread, timeZone],
@@ -47,9 +52,7 @@ export function ThreadTimeline(props: ThreadTimelineProps) {
   const intro = (
     <ThreadIntro
       thread={thread}
-      now={now}
-      timeZone={timeZone}
-      onOpenPhotos={context.openPhotos}
+      taskId={scope.taskId}
       isLoadingOlder={olderComments.isPending}
       onLoadOlder={loadOlder}
     />
@@ -69,6 +72,8 @@ export function ThreadTimeline(props: ThreadTimelineProps) {
   }
   return (
     <Timeline
+      // If the first refresh of a cached thread brings unread comments, it opens again at them.
+      key={firstUnreadId ? openingRevision : undefined}
       listRef={props.listRef}
       rows={rows}
       context={context}

@@ -1,8 +1,13 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { type ReactElement, type RefObject, useCallback, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { type NativeScrollEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import {
+  END_THRESHOLD,
+  type TimelineRef,
+  useTimelinePosition,
+} from "@/hooks/comments/use-timeline-position";
 import type { TimelineRow } from "@/lib/comments/timeline";
 import { formatRelativeDay } from "@/lib/format";
 import { spacing } from "@/lib/theme";
@@ -12,13 +17,9 @@ import { EventRow } from "./EventRow";
 import { LatestButton } from "./LatestButton";
 import { TimelineDivider } from "./TimelineDivider";
 
-/** Within this share of its height from the end, the list follows new rows. */
-const FOLLOW_THRESHOLD = 0.2;
-const CONTENT_POSITION = { autoscrollToBottomThreshold: FOLLOW_THRESHOLD };
+const CONTENT_POSITION = { autoscrollToBottomThreshold: END_THRESHOLD };
 /** For 100 ms after mounting or a change of data, FlashList's own scrolling overrides any other. */
 const LIST_SETTLE_MS = 150;
-
-export type TimelineRef = FlashListRef<TimelineRow>;
 
 type TimelineProps = {
   listRef: RefObject<TimelineRef | null>;
@@ -38,7 +39,7 @@ type TimelineProps = {
 export function Timeline(props: TimelineProps) {
   const { listRef, rows, context, today, highlightedId, newCount } = props;
   const { t, i18n } = useTranslation();
-  const [isScrolledUp, setIsScrolledUp] = useState(false);
+  const { isScrolledUp, handleLoad, handleScroll, handleResize } = useTimelinePosition(listRef);
   const [initialIndex] = useState(() => {
     const unreadIndex = rows.findIndex((row) => row.type === "unread");
     // The row above the divider shows where the reader left off.
@@ -71,13 +72,8 @@ export function Timeline(props: TimelineProps) {
     [context, highlightedId, i18n.language, t, today],
   );
 
-  const trackScroll = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) => {
-    const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
-    setIsScrolledUp(distanceToEnd > layoutMeasurement.height * FOLLOW_THRESHOLD);
-  };
-
   return (
-    <View style={styles.timeline}>
+    <View onLayout={handleResize} style={styles.timeline}>
       <FlashList
         ref={listRef}
         testID="timeline"
@@ -93,7 +89,8 @@ export function Timeline(props: TimelineProps) {
         onViewableItemsChanged={({ viewableItems }) =>
           props.onSeen(Math.max(0, ...viewableItems.map(({ item }) => item?.sequence ?? 0)))
         }
-        onScroll={(event) => trackScroll(event.nativeEvent)}
+        onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
+        onLoad={handleLoad}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

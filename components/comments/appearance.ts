@@ -16,6 +16,7 @@ export const REACTION_KINDS = Object.keys(REACTION_ICONS) as ReactionKind[];
 export const ACTION_APPEARANCES = {
   reply: { labelKey: "comments.actions.reply", icon: "corner-up-left" },
   copy: { labelKey: "common.copy", icon: "copy" },
+  translate: { labelKey: "translation.translate", icon: "globe" },
   showReactions: { labelKey: "comments.actions.showReactions", icon: "users" },
   pin: { labelKey: "comments.handover.toggle", icon: "bookmark" },
   unpin: { labelKey: "comments.handover.remove", icon: "bookmark" },

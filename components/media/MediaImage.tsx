@@ -16,11 +16,19 @@ type MediaImageProps = {
   size?: PhotoSize;
   /** Without it, screen readers skip the image. */
   label?: string;
+  /** The view is blanked when this changes. By default it changes with `photo`. */
+  recyclingKey?: string;
   /** Must give the image a size. */
   style?: StyleProp<ViewStyle>;
 };
 
-export function MediaImage({ photo, size = "thumbnail", label, style }: MediaImageProps) {
+export function MediaImage({
+  photo,
+  size = "thumbnail",
+  label,
+  recyclingKey,
+  style,
+}: MediaImageProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const source = useImageSource(photo, size);
@@ -37,12 +45,17 @@ export function MediaImage({ photo, size = "thumbnail", label, style }: MediaIma
       {hasFailed && isFull && <Text tone="inverse">{t("media.loadFailed")}</Text>}
       {isFull && (
         // It is usually cached, so it shows at once, and offline too.
-        <Image source={thumbnail} accessibilityLabel="" contentFit="contain" style={StyleSheet.absoluteFill} />
+        <Image
+          source={thumbnail}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={StyleSheet.absoluteFill}
+        />
       )}
       {!hasFailed && (
         <Image
           source={source}
-          recyclingKey={source.uri}
+          recyclingKey={recyclingKey ?? source.uri}
           accessibilityLabel={label ?? ""}
           accessible={label !== undefined}
           contentFit={isFull ? "contain" : "cover"}

@@ -8,13 +8,15 @@ import { MediaImage } from "./MediaImage";
 
 type PhotoGridProps = {
   photos: readonly PhotoSource[];
+  /** Keeps the record's local photos on screen until their uploaded copies have loaded. */
+  recordId?: string;
   onOpen: (photos: readonly PhotoSource[], index: number) => void;
   onLongPress?: () => void;
   /** Small squares in one row. */
   compact?: boolean;
 };
 
-export function PhotoGrid({ photos, onOpen, onLongPress, compact }: PhotoGridProps) {
+export function PhotoGrid({ photos, recordId, onOpen, onLongPress, compact }: PhotoGridProps) {
   const { t } = useTranslation();
   if (photos.length === 0) return null;
   const regularStyle = photos.length === 1 ? styles.single : styles.tile;
@@ -32,7 +34,7 @@ export function PhotoGrid({ photos, onOpen, onLongPress, compact }: PhotoGridPro
             pressed && styles.pressed,
           ]}
         >
-          <MediaImage photo={photo} style={styles.image} />
+          <MediaImage photo={photo} recyclingKey={recordId} style={styles.image} />
         </Pressable>
       ))}
     </View>

@@ -4,7 +4,7 @@ import { i18n } from "@/lib/i18n";
 import { type PhotoPayload, uploadPhotos } from "@/lib/media/upload-photos";
 import type { QueuedWrite } from "@/lib/offline-queue/types";
 
-import { updateCachedThread } from "./thread-queries";
+import { invalidateTaskCounts, updateCachedThread } from "./thread-queries";
 
 export type CommentPayload = MentionFields &
   PhotoPayload & {
@@ -33,9 +33,9 @@ export const commentWrite: QueuedWrite<CommentPayload> = {
         photoPaths: await uploadPhotos(entry, context),
       },
     });
-    updateCachedThread({ ...context, locationId, taskId }, (thread) =>
-      mergeComments(thread, [comment]),
-    );
+    const scope = { ...context, locationId, taskId };
+    updateCachedThread(scope, (thread) => mergeComments(thread, [comment]));
+    invalidateTaskCounts(scope);
   },
 
   describe: ({ text, taskTitle }) => ({

@@ -1,5 +1,6 @@
 import { type QueryClient, queryOptions, replaceEqualDeep } from "@tanstack/react-query";
 
+import { taskKeys } from "@/hooks/tasks/keys";
 import type { ApiClient } from "@/lib/api/client";
 import { hasErrorCode } from "@/lib/api/errors";
 import { mergeChanges } from "@/lib/comments/thread";
@@ -25,6 +26,11 @@ export function updateCachedThread(scope: ThreadScope, update: (thread: Thread) 
   const thread = getCachedThread(scope);
   const updated = thread && replaceEqualDeep(thread, update(thread));
   if (updated !== thread) scope.queryClient.setQueryData(getThreadKey(scope), updated);
+}
+
+/** Task cards show comment counts. Their lists refresh when they are next on screen. */
+export function invalidateTaskCounts({ queryClient, locationId }: ThreadScope): void {
+  void queryClient.invalidateQueries({ queryKey: taskKeys.all(locationId), refetchType: "none" });
 }
 
 export function fetchThreadPage({ api, taskId }: ThreadScope, query = {}): Promise<Thread> {

@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,6 +8,8 @@ import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useOfflineQueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useMembership } from "@/hooks/session/use-membership";
+import { useTranslationLanguages } from "@/hooks/translation/use-translation-languages";
+import { useCopyText } from "@/hooks/use-copy-text";
 import type { CommentAction } from "@/lib/comments/actions";
 import { hasReacted } from "@/lib/comments/thread";
 import type { DisplayComment } from "@/lib/comments/timeline";
@@ -36,13 +37,17 @@ export function useCommentActions(scope: ThreadScope, options: CommentActionOpti
   const { mutate: updateComment } = useUpdateComment(scope);
   const { mutate: setReaction } = useSetReaction(scope);
   const { mutateAsync: deleteComment } = useDeleteComment(scope);
+  const copyText = useCopyText();
+  const canTranslate = useTranslationLanguages().isAvailable ?? false;
+  const [translatedIds, setTranslatedIds] = useState<string[]>([]);
   const [sheet, setSheet] = useState<{ name: SheetName; comment: DisplayComment }>();
 
   const rowContext = useMemo((): RowContext => {
     const handlers: Record<CommentAction, (comment: DisplayComment) => unknown> = {
       reply: onReply,
       edit: onEdit,
-      copy: ({ text }) => setStringAsync(text).then(() => toast.success(t("common.copied"))),
+      copy: ({ text }) => copyText(text),
+      translate: ({ id }) => setTranslatedIds((ids) => [...ids, id]),
       pin: ({ id, text }) => updateComment({ id, text, pinToNextInstance: true }),
       unpin: ({ id, text }) => updateComment({ id, text, pinToNextInstance: false }),
       retry: ({ id }) => queue.retry(id),
@@ -53,7 +58,8 @@ export function useCommentActions(scope: ThreadScope, options: CommentActionOpti
     return {
       selfId,
       timeZone: location.timezone,
-      permissions: { isManager, isRecurring },
+      permissions: { isManager, isRecurring, canTranslate },
+      translatedIds,
       revealComment,
       openPhotos,
       runAction: (action, comment) => void handlers[action](comment),
@@ -78,8 +84,9 @@ export function useCommentActions(scope: ThreadScope, options: CommentActionOpti
     queue,
     setReaction,
     updateComment,
-    t,
-    toast,
+    copyText,
+    canTranslate,
+    translatedIds,
   ]);
 
   const getComment = (name: SheetName) => (sheet?.name === name ? sheet.comment : null);

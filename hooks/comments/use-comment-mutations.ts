@@ -9,7 +9,12 @@ import { applyReaction, mergeComments, type ReactionChange } from "@/lib/comment
 import type { Comment, Thread } from "@/lib/comments/types";
 import { describeError } from "@/lib/i18n";
 
-import { getThreadKey, type ThreadScope, updateCachedThread } from "./thread-queries";
+import {
+  getThreadKey,
+  invalidateTaskCounts,
+  type ThreadScope,
+  updateCachedThread,
+} from "./thread-queries";
 
 const REACTION_MUTATION_KEY = ["comment-reaction"];
 
@@ -34,7 +39,10 @@ export function useDeleteComment(scope: ThreadScope) {
   return useMutation({
     mutationFn: (id: string) =>
       scope.api.delete("/comments/{comment_id}", { params: { path: { comment_id: id } } }),
-    onSuccess: () => scope.queryClient.refetchQueries({ queryKey: getThreadKey(scope) }),
+    onSuccess() {
+      invalidateTaskCounts(scope);
+      return scope.queryClient.refetchQueries({ queryKey: getThreadKey(scope) });
+    },
   });
 }
 

@@ -8,7 +8,7 @@ import { useIsOnline, useIsServerReachable } from "@/hooks/use-connection";
 import { getReadSequence, listUnreadComments } from "@/lib/comments/thread";
 import type { Thread } from "@/lib/comments/types";
 
-import { getThreadKey, type ThreadScope } from "./thread-queries";
+import { getThreadKey, invalidateTaskCounts, type ThreadScope } from "./thread-queries";
 
 function useSendReadMarker(scope: ThreadScope) {
   const { api, queryClient, taskId } = scope;
@@ -19,6 +19,7 @@ function useSendReadMarker(scope: ThreadScope) {
         body: { commentId },
       }),
     onSuccess() {
+      invalidateTaskCounts(scope);
       for (const queryKey of [getThreadKey(scope), notificationKeys.all]) {
         void queryClient.invalidateQueries({ queryKey });
       }
@@ -54,6 +55,7 @@ export function useReadState(scope: ThreadScope, thread: Thread, isCurrent: bool
 
   return {
     firstUnreadId,
+    openingRevision: openingRevision ?? thread.revision,
     newCount: listUnreadComments(thread, selfId, Math.max(readSequence, seenSequence)).length,
     markSeen: (sequence: number) => setSeenSequence((previous) => Math.max(previous, sequence)),
   };

@@ -20,6 +20,11 @@ type PhotoPickerOptions = {
   onPhotos: (photos: LocalPhoto[]) => unknown;
 };
 
+/** The id of the picker that was open when the app was killed, until that picker mounts again. */
+export function getInterruptedPickerId(): Promise<string | null> {
+  return AsyncStorage.getItem(ACTIVE_PICKER_KEY);
+}
+
 /** Gets photos from the camera or the library. Render `photoPickerSheet` anywhere in the screen. */
 export function usePhotoPicker({ pickerId, maxCount = 1, onPhotos }: PhotoPickerOptions) {
   const { t } = useTranslation();
@@ -50,7 +55,7 @@ export function usePhotoPicker({ pickerId, maxCount = 1, onPhotos }: PhotoPicker
     }),
   );
   useEffect(() => {
-    void AsyncStorage.getItem(ACTIVE_PICKER_KEY).then((activePickerId) => {
+    void getInterruptedPickerId().then((activePickerId) => {
       if (activePickerId === pickerId) void recoverPhotos();
     });
   }, [pickerId]);

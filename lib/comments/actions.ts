@@ -1,20 +1,30 @@
 import type { DisplayComment } from "./timeline";
 
 export type CommentAction =
-  "reply" | "copy" | "showReactions" | "pin" | "unpin" | "edit" | "delete" | "retry" | "remove";
+  | "reply"
+  | "copy"
+  | "translate"
+  | "showReactions"
+  | "pin"
+  | "unpin"
+  | "edit"
+  | "delete"
+  | "retry"
+  | "remove";
 
-export type ThreadPermissions = { isManager: boolean; isRecurring: boolean };
+export type ThreadPermissions = { isManager: boolean; isRecurring: boolean; canTranslate: boolean };
 
 /** What the user can do with a comment, in the order of the menu. */
 export function listCommentActions(
   comment: DisplayComment,
-  { isManager, isRecurring }: ThreadPermissions,
+  { isManager, isRecurring, canTranslate }: ThreadPermissions,
 ): CommentAction[] {
   if (comment.deletedAt) return [];
   if (comment.delivery?.status === "rejected") return ["retry", "copy", "remove"];
   if (comment.delivery) return ["copy", "remove"];
 
   const actions: CommentAction[] = ["reply", "copy"];
+  if (canTranslate && !comment.isOwn) actions.push("translate");
   if (comment.reactions.length > 0) actions.push("showReactions");
   if (comment.isOwn && isRecurring) actions.push(comment.pinToNextInstance ? "unpin" : "pin");
   if (comment.isOwn) actions.push("edit");

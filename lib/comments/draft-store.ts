@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import type { FilesAdapter } from "../adapters/types";
 import type { UserStorage } from "../session/user-storage";
 import { type CommentDraft, EMPTY_DRAFT, hasContent } from "./draft";
 
@@ -7,14 +8,24 @@ const KEY_PREFIX = "comment-draft.";
 
 type StoredDraft = [taskId: string, draft: CommentDraft];
 
+async function loadDrafts(storage: UserStorage): Promise<Record<string, CommentDraft>> {
+  const values = await storage.listValues(KEY_PREFIX);
+  return Object.fromEntries(values.map((value) => JSON.parse(value) as StoredDraft));
+}
+
+export async function deleteDraftPhotos(storage: UserStorage, files: FilesAdapter): Promise<void> {
+  const photos = Object.values(await loadDrafts(storage)).flatMap((draft) => draft.photos);
+  await Promise.allSettled(photos.map((photo) => files.delete(photo)));
+}
+
 function createDraftStore(storage: UserStorage) {
   const state = createStore<Record<string, CommentDraft>>(() => ({}));
   const getDraft = (taskId: string) => state.getState()[taskId] ?? EMPTY_DRAFT;
 
-  storage.listValues(KEY_PREFIX).then((values) => {
-    const stored = Object.fromEntries(values.map((value) => JSON.parse(value) as StoredDraft));
-    state.setState((current) => ({ ...stored, ...current }));
-  }, console.warn);
+  loadDrafts(storage).then(
+    (stored) => state.setState((current) => ({ ...stored, ...current })),
+    console.warn,
+  );
 
   function updateDraft(taskId: string, changes: Partial<CommentDraft>) {
     const draft = { ...getDraft(taskId), ...changes };

@@ -1,8 +1,10 @@
 import { focusManager } from "@tanstack/react-query";
+import { Image } from "expo-image";
 
 import type { Adapters } from "@/lib/adapters/types";
 import { createApiClient, RETRY_DELAYS_MS } from "@/lib/api/client";
 import type { Profile } from "@/lib/api/types";
+import { deleteDraftPhotos } from "@/lib/comments/draft-store";
 import { loadOfflineQueue } from "@/lib/offline-queue/queue";
 import type { QueuedWrite } from "@/lib/offline-queue/types";
 import { CACHE_STORAGE_KEY, persistCache } from "@/lib/query/cache-persistence";
@@ -78,7 +80,9 @@ export async function openUserScope(
     async closeAndDeleteAll() {
       await close();
       await queue.discardAll();
+      await deleteDraftPhotos(storage, files);
       await storage.clear();
+      await Promise.allSettled([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
   };
 }

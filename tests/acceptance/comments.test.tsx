@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 
 import * as commentActions from "@/lib/comments/actions";
-import { createPhone, fillField, press, setUpServer } from "@/tests/support/app";
+import { createPhone, fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { findDemoThread } from "@/tests/support/demo-thread";
 
 const server = setUpServer();
@@ -139,8 +139,27 @@ test("the thread opens at the New divider and is marked read", async () => {
   const ruta = await server.signIn("staff@example.com");
   await waitFor(async () => {
     const { items } = await ruta.get(`/tasks?locationId=${thread.locationId}`);
-    expect(items).toContainEqual(expect.objectContaining({ id: thread.taskId, unreadCommentCount: 0 }));
+    expect(items).toContainEqual(
+      expect.objectContaining({ id: thread.taskId, unreadCommentCount: 0 }),
+    );
   });
+});
+
+test("reading a thread clears the unread count on Task detail and on the task's card", async () => {
+  await launchApp(server, "staff@example.com");
+  await screen.findByText("2 new");
+  fireEvent.press(screen.getByText("Open the espresso bar"));
+  await press("Open all 4 comments");
+  await screen.findByText("Seen by Marta and Jonas");
+  const includeHiddenElements = true;
+  await waitFor(() =>
+    expect(screen.getAllByText("2 new", { includeHiddenElements })).toHaveLength(1),
+  );
+
+  await press("Back");
+  await press("Back");
+  await screen.findByRole("tab", { name: "More" });
+  await waitUntilGone("2 new");
 });
 
 test("a draft survives a restart", async () => {
@@ -231,7 +250,9 @@ test("a photo taken before Android killed the app returns to the draft", async (
   const marta = await server.signIn("manager@example.com");
   const thread = await findDemoThread(marta);
   const phone = await createPhone(server, "staff@example.com");
-  const takePhoto = jest.spyOn(phone.adapters.photos, "takePhoto").mockReturnValue(new Promise(() => {}));
+  const takePhoto = jest
+    .spyOn(phone.adapters.photos, "takePhoto")
+    .mockReturnValue(new Promise(() => {}));
   phone.controls.tapPush(thread.push);
   await phone.launch();
   await press("Add a photo");

@@ -19,6 +19,7 @@ export async function findDemoThread(api: Api, title = "Open the espresso bar") 
     push: { id: randomUUID(), kind: "comment", locationId, taskId },
     load,
     listTexts: async () => (await load()).items.map((comment) => comment.text),
-    post: (text: string, fields = {}) => api.post<Comment>(path, { id: randomUUID(), text, ...fields }),
+    post: (text: string, fields = {}) =>
+      api.post<Comment>(path, { id: randomUUID(), text, ...fields }),
   };
 }

@@ -1,6 +1,6 @@
-from crewmark.comments.responses import load_names
 from crewmark.comments.schemas import AudienceMember, AudienceResponse
 from crewmark.context import RequestContext
+from crewmark.members.names import get_display_names
 from crewmark.members.roster import list_roster
 from crewmark.shifts.presence import get_on_shift_member_ids
 from crewmark.tasks.visibility import list_task_viewers, require_task
@@ -11,7 +11,7 @@ def get_audience(context: RequestContext, task_id: str) -> AudienceResponse:
     on_shift_ids = get_on_shift_member_ids(context, task.location_id)
     assignee_name = task.assignee_role_tag
     if task.assignee_id:
-        assignee_name = load_names(context, [task.assignee_id])[task.assignee_id]
+        assignee_name = get_display_names(context, [task.assignee_id])[task.assignee_id]
     return AudienceResponse(
         task_title=task.title,
         location_id=task.location_id,

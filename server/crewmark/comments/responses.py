@@ -1,6 +1,6 @@
 """Builds comment responses with a fixed number of queries."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from typing import Any
 
 from sqlalchemy import Row, bindparam, select
@@ -9,25 +9,18 @@ from crewmark.comments.models import Comment
 from crewmark.comments.schemas import CommentQuote, CommentReaction, CommentResponse, ThreadPerson
 from crewmark.context import TransactionContext
 from crewmark.members.models import Membership
+from crewmark.members.names import get_display_names
 
 QUOTE_LENGTH = 140
 
 # Lists select columns, which is faster than loading ORM objects.
 CommentRow = Comment | Row[*tuple[Any, ...]]
 
-NAME_QUERY = select(Membership.id, Membership.display_name).where(
-    Membership.id.in_(bindparam("ids", expanding=True))
-)
 QUOTE_QUERY = (
     select(Comment.id, Membership.display_name, Comment.text, Comment.deleted_at)
     .join_from(Comment, Membership)
     .where(Comment.id.in_(bindparam("ids", expanding=True)))
 )
-
-
-def load_names(context: TransactionContext, membership_ids: Iterable[str]) -> dict[str, str]:
-    rows = context.session.execute(NAME_QUERY, {"ids": list(membership_ids)})
-    return {row.id: row.display_name for row in rows}
 
 
 def load_quotes(context: TransactionContext, comment_ids: list[str]) -> dict[str, CommentQuote]:
@@ -57,7 +50,7 @@ def build_comment_responses(
 ) -> list[CommentResponse]:
     if not comments:
         return []
-    names = load_names(context, collect_membership_ids(comments))
+    names = get_display_names(context, collect_membership_ids(comments))
     quotes = load_quotes(context, [item.reply_to_id for item in comments if item.reply_to_id])
     return [
         CommentResponse(

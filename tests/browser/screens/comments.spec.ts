@@ -15,7 +15,8 @@ const test = baseTest.extend<{
 }>({
   findThread: ({ server, page: _page }, use) =>
     use(async (title) => findDemoThread(await server.signIn("manager@example.com"), title)),
-  composer: ({ page, t }, use) => use(page.getByRole("textbox", { name: t("comments.composer.label") })),
+  composer: ({ page, t }, use) =>
+    use(page.getByRole("textbox", { name: t("comments.composer.label") })),
   openThread: ({ page, signIn, device }, use) =>
     use(async (thread, email = "staff@example.com") => {
       await signIn(email);
@@ -29,7 +30,15 @@ const findComment = (page: Page, text: string) =>
   getTimeline(page).getByText(text, { exact: true }).last();
 const longPress = (locator: Locator) => locator.click({ delay: 700 });
 
-test("a thread, offline and with a mention", async ({ page, t, device, capture, findThread, openThread, composer }) => {
+test("a thread, offline and with a mention", async ({
+  page,
+  t,
+  device,
+  capture,
+  findThread,
+  openThread,
+  composer,
+}) => {
   await openThread(await findThread());
   await expect(findComment(page, "Got it, thanks.")).toBeVisible();
   await capture("comments/thread");
@@ -41,7 +50,10 @@ test("a thread, offline and with a mention", async ({ page, t, device, capture, 
   await expect(page.getByRole("button", { name: /Marta Balčiūnė/ }).last()).toBeVisible();
   await capture("comments/mention", { height: 560 });
 
-  await page.getByRole("button", { name: /Marta Balčiūnė/ }).last().click();
+  await page
+    .getByRole("button", { name: /Marta Balčiūnė/ })
+    .last()
+    .click();
   await composer.pressSequentially("?");
   await expect(composer).toHaveValue("Is 18 g still right @Marta ?");
   await device.setOnline(false);
@@ -50,7 +62,14 @@ test("a thread, offline and with a mention", async ({ page, t, device, capture, 
   await capture("comments/offline");
 });
 
-test("actions, reactions and editing", async ({ page, t, capture, findThread, openThread, composer }) => {
+test("actions, reactions and editing", async ({
+  page,
+  t,
+  capture,
+  findThread,
+  openThread,
+  composer,
+}) => {
   await openThread(await findThread());
   await longPress(page.getByRole("checkbox", { name: t("comments.reactions.like") }));
   await expect(page.getByRole("heading", { name: t("comments.reactions.title") })).toBeVisible();
@@ -102,7 +121,15 @@ test("a handover on an empty thread", async ({ page, t, capture, findThread, ope
   await capture("comments/handover");
 });
 
-test("a rejected comment", async ({ page, t, network, capture, findThread, openThread, composer }) => {
+test("a rejected comment", async ({
+  page,
+  t,
+  network,
+  capture,
+  findThread,
+  openThread,
+  composer,
+}) => {
   await openThread(await findThread("Sanitize the counters"));
   await network.fail(/comments$/, { method: "POST", status: 422, code: "media_not_found" });
   await composer.fill("The spray is nearly empty.");
@@ -111,7 +138,14 @@ test("a rejected comment", async ({ page, t, network, capture, findThread, openT
   await capture("comments/rejected");
 });
 
-test("loading, a failure and no access", async ({ page, t, network, capture, findThread, openThread }) => {
+test("loading, a failure and no access", async ({
+  page,
+  t,
+  network,
+  capture,
+  findThread,
+  openThread,
+}) => {
   const thread = await findThread();
   await network.hang(/comments/);
   await openThread(thread);
@@ -131,6 +165,34 @@ test("loading, a failure and no access", async ({ page, t, network, capture, fin
 });
 
 test.describe("a long thread", () => {
+  test("opens at the first unread comment, also from the cache", async ({
+    page,
+    t,
+    signIn,
+    device,
+    capture,
+    findThread,
+  }) => {
+    const thread = await findThread("Check the milk delivery");
+    await thread.post("Cached");
+    const ruta = await signIn("staff@example.com");
+    await page.getByText("Check the milk delivery").click();
+    await expect(page.getByText("Cached")).toBeVisible();
+    await device.setOnline(false);
+    const [cached] = (await thread.load()).items;
+    await ruta.put(`/tasks/${thread.taskId}/read-marker`, { commentId: cached!.id });
+    for (let index = 0; index < 45; index++) await thread.post(`Note ${index}`);
+    await device.tapPush(thread.push);
+    await expect(findComment(page, "Cached")).toBeVisible();
+    await device.setOnline(true);
+
+    await expect(page.getByRole("button", { name: /^\d+ (new|nauj)/ })).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: t("comments.new"), exact: true }),
+    ).toBeInViewport();
+    await capture("comments/unread");
+  });
+
   async function createLongThread(thread: DemoThread, reader: Api) {
     const first = await thread.post("Note 0");
     for (let index = 1; index < 130; index++) await thread.post(`Note ${index}`);
@@ -139,8 +201,19 @@ test.describe("a long thread", () => {
     return thread;
   }
 
-  test("keeps its position while comments arrive and older pages load", async ({ page, t, server, network, capture, findThread, openThread }) => {
-    const thread = await createLongThread(await findThread(), await server.signIn("staff@example.com"));
+  test("keeps its position while comments arrive and older pages load", async ({
+    page,
+    t,
+    server,
+    network,
+    capture,
+    findThread,
+    openThread,
+  }) => {
+    const thread = await createLongThread(
+      await findThread(),
+      await server.signIn("staff@example.com"),
+    );
     await network.hang(/cursor=/);
     await openThread(thread);
     await expect(findComment(page, "See above")).toBeInViewport();
@@ -165,10 +238,59 @@ test.describe("a long thread", () => {
     await expect(findComment(page, "Not followed")).toBeInViewport();
   });
 
-  test("a quote scrolls to an original on an older page", async ({ page, server, capture, findThread, openThread }) => {
-    await openThread(await createLongThread(await findThread(), await server.signIn("staff@example.com")));
+  test("a quote scrolls to an original on an older page", async ({
+    page,
+    server,
+    capture,
+    findThread,
+    openThread,
+  }) => {
+    await openThread(
+      await createLongThread(await findThread(), await server.signIn("staff@example.com")),
+    );
     await page.getByRole("button", { name: /Note 0/ }).click();
     await expect(findComment(page, "Note 0")).toBeInViewport();
     await capture("comments/quote-revealed");
   });
+});
+
+test("Task detail leads to the composer, and the end stays in view as the keyboard opens", async ({
+  page,
+  t,
+  signIn,
+  capture,
+  composer,
+}) => {
+  await signIn("staff@example.com");
+  await page.getByText("Open the espresso bar").click();
+  await expect(page.getByText(t("comments.openAll", { count: 4 }))).toBeVisible();
+  await capture("comments/task-section", { height: 1000 });
+
+  await page.getByRole("button", { name: t("comments.composer.label") }).click();
+  await expect(composer).toBeFocused();
+  await expect(findComment(page, "Got it, thanks.")).toBeVisible();
+  for (let height = 800; height >= 400; height -= 50) {
+    await page.setViewportSize({ width: 390, height });
+  }
+  await expect(findComment(page, "Got it, thanks.")).toBeInViewport({ ratio: 1 });
+});
+
+test("a swipe starts a reply", async ({ page, t, findThread, openThread }) => {
+  await openThread(await findThread());
+  await findComment(page, "Got it, thanks.").hover();
+  const { y } = (await findComment(page, "Got it, thanks.").boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(40, y + 11, { steps: 10 });
+  await page.mouse.up();
+  await expect(
+    page.getByRole("button", { name: t("comments.composer.cancelReply") }),
+  ).toBeVisible();
+});
+
+test("a translated comment", async ({ page, t, capture, findThread, openThread }) => {
+  await openThread(await findThread("Fill the pastry case"), "manager@example.com");
+  await longPress(findComment(page, "Ar užsakyti papildomai rytojui?"));
+  await page.getByRole("button", { name: t("translation.translate") }).click();
+  await expect(page.getByText(t("translation.machineTranslation"))).toBeVisible();
+  await capture("comments/translated");
 });

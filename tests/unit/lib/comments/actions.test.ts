@@ -2,7 +2,7 @@ import { listCommentActions } from "@/lib/comments/actions";
 import { type DisplayComment, toDisplayComment } from "@/lib/comments/timeline";
 import { createComment, createThread } from "@/tests/support/comment-factories";
 
-const STAFF = { isManager: false, isRecurring: false };
+const STAFF = { isManager: false, isRecurring: false, canTranslate: false };
 
 function listActions(fields: Partial<DisplayComment>, permissions = STAFF) {
   const comment = toDisplayComment(createThread([]), createComment(1), "ruta");
