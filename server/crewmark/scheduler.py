@@ -9,6 +9,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import BackgroundTasks
 
 from crewmark.auth.jobs import delete_expired_credentials
+from crewmark.handbook.imports.jobs import close_abandoned_imports
 from crewmark.media.jobs import delete_unattached_media
 from crewmark.runtime import Runtime
 from crewmark.shifts.jobs import close_expired_shifts
@@ -19,6 +20,7 @@ JOBS = (
     close_expired_shifts,
     generate_task_instances,
     delete_expired_credentials,
+    close_abandoned_imports,
     delete_unattached_media,
 )
 JOB_INTERVAL_SECONDS = 60

@@ -7,6 +7,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from crewmark.handbook.search import fold_search_text
 from crewmark.orm import ClientRecord, LocationId, MembershipId, Record
 
+MAX_BODY_LENGTH = 200_000
+
 
 class ProcedureSource(StrEnum):
     TEXT = "text"

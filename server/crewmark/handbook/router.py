@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from crewmark.handbook import languages, queries, service
+from crewmark.handbook.imports.router import router as import_router
 from crewmark.handbook.schemas import (
     ProcedureCreate,
     ProcedureQuery,
@@ -17,6 +18,7 @@ from crewmark.transactions import UserRunner
 from crewmark.translations.schemas import TranslationLanguage
 
 router = APIRouter(tags=["handbook"])
+router.include_router(import_router)
 
 
 @router.get("/procedures")

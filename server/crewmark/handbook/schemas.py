@@ -3,12 +3,15 @@ from typing import Annotated, Self
 
 from pydantic import Field, model_validator
 
-from crewmark.handbook.models import ProcedureSource, ProcedureStatus, TranscriptionOutcome
+from crewmark.handbook.models import (
+    MAX_BODY_LENGTH,
+    ProcedureSource,
+    ProcedureStatus,
+    TranscriptionOutcome,
+)
 from crewmark.pagination import PageQuery
 from crewmark.schemas import ApiModel, Id, LanguageCode, Text, Title
 from crewmark.translations.schemas import TranslationLanguage
-
-MAX_BODY_LENGTH = 200_000
 
 Body = Annotated[Text, Field(max_length=MAX_BODY_LENGTH)]
 Revision = Annotated[int, Field(ge=1, lt=2**31)]

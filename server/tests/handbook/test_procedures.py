@@ -1,7 +1,7 @@
 import pytest
 
 from crewmark.handbook import service
-from crewmark.handbook.schemas import MAX_BODY_LENGTH
+from crewmark.handbook.models import MAX_BODY_LENGTH
 from tests.handbook.factories import (
     STEPS,
     create_procedure,

@@ -311,6 +311,55 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_media_location_id"), ["location_id"], unique=False)
 
     op.create_table(
+        "procedure_imports",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("location_id", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Text(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "text", "voice", "document", name="proceduresource", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("media_path", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("language", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "processing", "done", "failed", name="importstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("progress", sa.Double(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("deadline_at", sa.DateTime(), nullable=False),
+        sa.Column("created_by_user_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["location_id"],
+            ["locations.id"],
+            name=op.f("fk_procedure_imports_location_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["memberships.id"],
+            name=op.f("fk_procedure_imports_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_procedure_imports")),
+    )
+    with op.batch_alter_table("procedure_imports", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_procedure_imports_deadline_at"), ["deadline_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_procedure_imports_location_id"), ["location_id"], unique=False
+        )
+
+    op.create_table(
         "procedures",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("location_id", sa.Text(), nullable=False),
