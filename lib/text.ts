@@ -20,3 +20,6 @@ export function matchesQuery(text: string, query: string): boolean {
   const foldedText = foldText(text);
   return splitWords(foldText(query)).every((word) => foldedText.includes(word));
 }
+
+/** A list up to this long is read faster than it is searched. */
+export const MAX_UNSEARCHABLE_COUNT = 8;

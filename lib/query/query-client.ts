@@ -28,3 +28,6 @@ export function createLocationFilter(locationId: string) {
     predicate: ({ queryKey }: { queryKey: readonly unknown[] }) => queryKey.includes(locationId),
   };
 }
+
+/** An editor saves every field, so it must start from the server's record and never a cached one. */
+export const EDITOR_QUERY_OPTIONS = { gcTime: 0, meta: { persistence: "never" } } as const;

@@ -1,6 +1,81 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
 import { LocationHeader } from "@/components/navigation/LocationHeader";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useTemplates } from "@/hooks/task-planning/use-templates";
+import { useBusinessDay } from "@/hooks/use-now";
+import { spacing } from "@/lib/theme";
+
+import { DayPane } from "./DayPane";
+import { TemplatesPane } from "./TemplatesPane";
+
+const PANES = ["day", "templates"] as const;
 
 export function TasksScreen() {
-  return <Screen header={<LocationHeader title="Tasks" />} />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useBusinessDay();
+  const isNewLocation = useTemplates({ archived: false }).data?.length === 0;
+  const [pane, setPane] = useState<(typeof PANES)[number]>("day");
+  // Null follows the business day when it rolls over.
+  const [chosenDay, setChosenDay] = useState<string | null>(null);
+  const day = chosenDay ?? today;
+  const title = t("navigation.tabs.Tasks");
+
+  const preset = pane === "day" && day > today ? { startDate: day } : undefined;
+  const addAction = {
+    icon: "plus",
+    label: t("tasks.today.addTask"),
+    onPress: () => navigation.navigate("TaskEditor", { preset }),
+  } as const;
+
+  if (isNewLocation) {
+    return (
+      <Screen scroll header={<LocationHeader title={title} />}>
+        <EmptyState
+          icon="check-square"
+          title={t("taskPlanning.firstTask.title")}
+          message={t("taskPlanning.firstTask.message")}
+          action={addAction}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      padded={false}
+      header={
+        <LocationHeader title={title} actions={<IconButton {...addAction} variant="brand" />} />
+      }
+    >
+      <View style={styles.panes}>
+        <SegmentedControl
+          accessibilityLabel={title}
+          options={PANES.map((value) => ({ value, label: t(`taskPlanning.panes.${value}`) }))}
+          value={pane}
+          onChange={setPane}
+        />
+      </View>
+      {pane === "day" ? (
+        <DayPane
+          day={day}
+          onDayChange={(value) => setChosenDay(value === today ? null : value)}
+          addAction={addAction}
+        />
+      ) : (
+        <TemplatesPane addAction={addAction} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  panes: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+});

@@ -1,7 +1,10 @@
+import { checklistScreens } from "@/app/screens/checklists/routes";
+
+import { ArchivedTemplatesScreen } from "./ArchivedTemplatesScreen";
 import { TaskEditorScreen } from "./TaskEditorScreen";
-import { ChecklistsScreen } from "./ChecklistsScreen";
 
 export const taskPlanningScreens = {
   TaskEditor: TaskEditorScreen,
-  Checklists: ChecklistsScreen,
+  ArchivedTemplates: ArchivedTemplatesScreen,
+  ...checklistScreens,
 };

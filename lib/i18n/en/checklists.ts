@@ -1,3 +1,44 @@
-export const texts = {};
+export const texts = {
+  title: "Checklists",
+  create: "New checklist",
+  emptyTitle: "Add your first checklist",
+  emptyMessage: "Write the steps once, attach them to a task, and see who signed off each one.",
+  itemCount_one: "{{count}} step",
+  itemCount_other: "{{count}} steps",
+  requiredCount: "{{requiredCount}} required",
+  required: "Required",
+  unused: "Not used by any task",
+  editor: {
+    editTitle: "Edit checklist",
+    editScope: "Used by {{taskTitles}}. Changes apply only to open tasks that aren't due yet.",
+    name: "Name",
+    namePlaceholder: "Closing the till",
+    items: "Steps",
+    item: "Step {{number}}",
+    required: "Step {{number}} is required",
+    moveUp: "Move step {{number}} up",
+    moveDown: "Move step {{number}} down",
+    moved: "Now step {{number}} of {{total}}",
+    deleteItem: "Delete step {{number}}",
+    itemDeleted: "Step deleted",
+    newItem: "New step",
+    newItemHint: "Paste several lines to add several steps.",
+    addItem: "Add the step",
+    itemRequired: "Add at least one step.",
+    tooManyItems: "A checklist can have up to {{limit}} steps.",
+    save: "Save checklist",
+    saved: "Checklist saved",
+  },
+  deletion: {
+    label: "Delete: {{name}}",
+    title: "Delete “{{name}}”?",
+    message: "Earlier tasks keep their steps and sign-offs. This can't be undone.",
+    inUseTitle: "“{{name}}” is in use",
+    inUseMessage: "To delete it, first remove it from these tasks or archive them:",
+    result: "Checklist deleted",
+  },
+};
 
-export const errors = {};
+export const errors = {
+  checklist_in_use: "A task uses this checklist, so it can't be deleted.",
+};

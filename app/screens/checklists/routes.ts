@@ -1,0 +1,7 @@
+import { ChecklistEditorScreen } from "./ChecklistEditorScreen";
+import { ChecklistsScreen } from "./ChecklistsScreen";
+
+export const checklistScreens = {
+  Checklists: ChecklistsScreen,
+  ChecklistEditor: ChecklistEditorScreen,
+};

@@ -1,0 +1,72 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow } from "@/components/ui/ListRow";
+import { ReasonSheet } from "@/components/ui/ReasonSheet";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { useToast } from "@/components/ui/ToastProvider";
+import { useDayClosure } from "@/hooks/task-planning/use-day-closure";
+import { useOverdueGroups } from "@/hooks/tasks/use-overdue-tasks";
+import { formatDay } from "@/lib/format";
+import { describeError } from "@/lib/i18n";
+
+/** The rows under a day's tasks: earlier overdue tasks, and skipping or reopening the day. */
+export function DayActions({ day, isClosed }: { day: string; isClosed: boolean }) {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const earlierCount = useOverdueGroups().data?.taskCount ?? 0;
+  const { skipDay, reopenDay } = useDayClosure(day);
+  const [isSheetVisible, setSheetVisible] = useState(false);
+
+  function submitReopening() {
+    reopenDay.mutate(undefined, {
+      onSuccess: () => toast.success(t("taskPlanning.reopenDay.result")),
+      onError: (error) => toast.error(describeError(error)),
+    });
+  }
+
+  return (
+    <>
+      <RowGroup>
+        {earlierCount > 0 && (
+          <ListRow
+            icon="alert-circle"
+            iconTone="danger"
+            title={t("tasks.earlier.title")}
+            count={earlierCount}
+            countTone="danger"
+            onPress={() => navigation.navigate("EarlierTasks")}
+          />
+        )}
+        {isClosed ? (
+          <ListRow
+            icon="rotate-ccw"
+            title={t("taskPlanning.reopenDay.label")}
+            chevron={false}
+            disabled={reopenDay.isPending}
+            onPress={submitReopening}
+          />
+        ) : (
+          <ListRow
+            icon="skip-forward"
+            title={t("taskPlanning.skipDay.label")}
+            subtitle={t("taskPlanning.skipDay.hint")}
+            onPress={() => setSheetVisible(true)}
+          />
+        )}
+      </RowGroup>
+      <ReasonSheet
+        visible={isSheetVisible}
+        onClose={() => setSheetVisible(false)}
+        title={t("taskPlanning.skipDay.title")}
+        message={t("taskPlanning.skipDay.message", { day: formatDay(day, i18n.language, "long") })}
+        placeholder={t("taskPlanning.skipDay.placeholder")}
+        confirmLabel={t("taskPlanning.skipDay.confirm")}
+        onConfirm={skipDay.mutateAsync}
+        onDone={() => toast.success(t("taskPlanning.skipDay.result"))}
+      />
+    </>
+  );
+}

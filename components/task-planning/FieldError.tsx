@@ -1,0 +1,15 @@
+import { View } from "react-native";
+
+import { IconText } from "@/components/ui/IconText";
+
+/** The validation error of a control that is not a text field. */
+export function FieldError({ message }: { message?: string }) {
+  if (!message) return null;
+  return (
+    <View role="alert" aria-live="polite">
+      <IconText icon="alert-circle" tone="danger">
+        {message}
+      </IconText>
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { useMembership } from "@/hooks/session/use-membership";
+import { useApi } from "@/hooks/session/use-session";
+import { taskKeys } from "@/hooks/tasks/keys";
+import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useRequestId } from "@/hooks/use-request-id";
+import { fetchAllPages } from "@/lib/api/fetch-all-pages";
+import { createLocationFilter, EDITOR_QUERY_OPTIONS } from "@/lib/query/query-client";
+import type { TaskFields } from "@/lib/task-planning/task-form";
+import type { TaskTemplate } from "@/lib/task-planning/types";
+
+export type TemplateStateChange = Partial<Pick<TaskTemplate, "active" | "archived">>;
+
+/** A template or a checklist also shows in tasks, food safety checks and members' details. */
+export function useRefreshLocation() {
+  const queryClient = useQueryClient();
+  const { locationId } = useMembership();
+  return () => void queryClient.invalidateQueries(createLocationFilter(locationId));
+}
+
+/** The templates that can still occur, or the archived ones, by title. */
+export function useTemplates({ archived }: { archived: boolean }) {
+  const api = useApi();
+  const { locationId } = useMembership();
+  const collator = new Intl.Collator(useTranslation().i18n.language);
+  const query = useQuery({
+    queryKey: [...taskKeys.all(locationId), "templates", { archived }],
+    queryFn: () =>
+      fetchAllPages((page) =>
+        api.get("/task-templates", { params: { query: { ...page, locationId, archived } } }),
+      ),
+    select: (templates) =>
+      [...templates].sort((first, second) => collator.compare(first.title, second.title)),
+  });
+  useRefetchOnFocus(query);
+  return query;
+}
+
+export function useTemplate(templateId: string) {
+  const api = useApi();
+  const { locationId } = useMembership();
+  return useQuery({
+    ...EDITOR_QUERY_OPTIONS,
+    queryKey: [...taskKeys.all(locationId), "template", templateId],
+    queryFn: () =>
+      api.get("/task-templates/{template_id}", { params: { path: { template_id: templateId } } }),
+  });
+}
+
+/** Creates a template, or updates the one with `templateId`. */
+export function useSaveTemplate(templateId?: string) {
+  const api = useApi();
+  const { locationId } = useMembership();
+  const getRequestId = useRequestId();
+  return useMutation({
+    mutationFn: (fields: TaskFields) =>
+      templateId
+        ? api.patch("/task-templates/{template_id}", {
+            params: { path: { template_id: templateId } },
+            body: fields,
+          })
+        : api.post("/task-templates", {
+            body: { ...fields, id: getRequestId(fields), locationId },
+          }),
+    // After a refusal too: the assignee or the checklist may be gone.
+    onSettled: useRefreshLocation(),
+  });
+}
+
+export function useChangeTemplateState() {
+  const api = useApi();
+  return useMutation({
+    mutationFn: ({ id, ...body }: TemplateStateChange & { id: string }) =>
+      api.patch("/task-templates/{template_id}", { params: { path: { template_id: id } }, body }),
+    onSuccess: useRefreshLocation(),
+  });
+}
