@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 import { formatInviteCode } from "@/lib/team/invites";
 import { spacing } from "@/lib/theme";
 
-type InviteCodeCardProps = { code: string; caption: string; onCopy: () => void };
+type InviteCodeCardProps = { code: string; caption: string; onCopy?: () => void };
 
 export function InviteCodeCard({ code, caption, onCopy }: InviteCodeCardProps) {
   const { t } = useTranslation();
@@ -22,13 +22,15 @@ export function InviteCodeCard({ code, caption, onCopy }: InviteCodeCardProps) {
       <Text variant="metadata" tone="inverseSecondary">
         {caption}
       </Text>
-      <Button
-        label={t("team.invite.copy")}
-        icon="copy"
-        variant="inverse"
-        onPress={onCopy}
-        style={styles.button}
-      />
+      {onCopy && (
+        <Button
+          label={t("team.invite.copy")}
+          icon="copy"
+          variant="inverse"
+          onPress={onCopy}
+          style={styles.button}
+        />
+      )}
     </Card>
   );
 }

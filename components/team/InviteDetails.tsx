@@ -44,7 +44,7 @@ export function InviteDetails({ invite, nowMs, timezone }: InviteDetailsProps) {
         caption={
           state === "expired" ? t("team.invite.expired") : t("team.invite.validUntil", { date })
         }
-        onCopy={() => copyText(invite.code)}
+        onCopy={state === "expired" ? undefined : () => copyText(invite.code)}
       />
       <RowGroup>
         <ListRow

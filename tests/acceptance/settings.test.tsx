@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { createBusiness } from "@/tests/support/business";
@@ -21,7 +21,7 @@ async function createSoleOwner() {
 test("a new name is saved", async () => {
   const user = await openFromMore("staff@example.com", "Settings");
   await press(/^Name/);
-  await fillField("Name", " Rūta Petraitė ");
+  fireEvent.changeText(await screen.findByDisplayValue("Rūta Kazlauskaitė"), " Rūta Petraitė ");
   await press("Save");
   await screen.findByText("Saved");
 

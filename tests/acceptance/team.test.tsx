@@ -147,9 +147,11 @@ test("an owner changes a role and tags, and adds the person to another location"
   await press("Role");
   await press(/^Manager/, "radio");
   await press("Change role");
+  await screen.findByText("Saved");
   await press(/^Role tags/);
   await press("Baker", "checkbox");
   await press("Save");
+  await screen.findByText("Cleaner, Baker");
   await press("Add to another location");
   await press("Riverside kiosk");
   await screen.findByText("Added to Riverside kiosk");

@@ -59,7 +59,7 @@ export const texts = {
     title: "Privacy",
     location: {
       title: "Your location",
-      text: "Crewmark reads it only while you clock in or out, never in the background. That position is saved with the shift.",
+      text: "Crewmark reads it only while you clock in or out, or set a location's pin, and never in the background. A clock position is saved with the shift.",
     },
     records: {
       title: "What is stored",

@@ -12,7 +12,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     "Keliuose padaliniuose dirbantis žmogus skaičiuojamas vieną kartą. Robotai, įranga ir laukiantys kvietimai neskaičiuojami.",
   limitTitle: "Pasiekta plano riba",
   limitMessage:
-    "Jūsų plano aktyvių žmonių riba – {{limit}}. Norėdami atlaisvinti vietą, išjunkite kurį nors narį.",
+    "Jūsų plano aktyvių žmonių riba – {{limit}}. Norėdami atlaisvinti vietą, deaktyvinkite kurį nors narį.",
   businessId: "Įmonės ID",
   copyBusinessId: "Kopijuoti įmonės ID",
   foodSafety: "Maisto sauga",

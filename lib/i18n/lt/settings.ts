@@ -62,7 +62,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     title: "Privatumas",
     location: {
       title: "Jūsų buvimo vieta",
-      text: "„Crewmark“ ją nustato tik jums pradedant arba baigiant pamainą ir niekada neseka fone. Ši vieta išsaugoma kartu su pamaina.",
+      text: "„Crewmark“ ją nustato tik jums pradedant ar baigiant pamainą arba žymint padalinį žemėlapyje ir niekada neseka fone. Pamainos pradžios ir pabaigos vieta išsaugoma kartu su pamaina.",
     },
     records: {
       title: "Kas saugoma",

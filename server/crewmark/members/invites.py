@@ -166,6 +166,8 @@ def resend_invite(context: RequestContext, invite_id: str, secret_key: SecretStr
     check_invitee(context, inviter, invite.email)
     invite.expires_at = context.now + INVITE_LIFETIME
     invite.email_sent = False
+    # The code changes with the secret key.
+    invite.code_hash = hash_invite_code(derive_invite_code(invite.id, secret_key), secret_key)
     return issue_invite(context, invite, inviter, secret_key)
 
 
