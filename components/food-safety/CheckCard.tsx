@@ -32,12 +32,11 @@ export function CheckCard({ check, timeZone, onPress }: CheckCardProps) {
 
   /** Adds the date only if it is not the day on which the check was due. */
   function describeSignature(name: string | null, instant: string | null) {
-    if (!name || !instant) return "";
-    const isSameDay = toWallClock(instant, timeZone).day === toWallClock(check.dueAt, timeZone).day;
-    const time = isSameDay
-      ? formatTime(instant, timeZone)
-      : formatDateTime(instant, timeZone, i18n.language);
-    return ` · ${formatShortName(name)}, ${time}`;
+    if (!instant) return "";
+    const { day, time } = toWallClock(instant, timeZone);
+    const isSameDay = day === toWallClock(check.dueAt, timeZone).day;
+    const timeText = isSameDay ? time : formatDateTime(instant, timeZone, i18n.language);
+    return name ? ` · ${formatShortName(name)}, ${timeText}` : ` · ${timeText}`;
   }
 
   return (
@@ -65,7 +64,10 @@ export function CheckCard({ check, timeZone, onPress }: CheckCardProps) {
             {signOffs.slice(0, MAX_SIGN_OFF_COUNT).map((signOff, index) => (
               <IconText key={index} icon="check-square">
                 {signOff.text}
-                {describeSignature(signOff.checkedByName, signOff.checkedAt)}
+                {describeSignature(
+                  signOff.checkedByName === signedByName ? null : signOff.checkedByName,
+                  signOff.checkedAt,
+                )}
               </IconText>
             ))}
             {signOffs.length > MAX_SIGN_OFF_COUNT && (

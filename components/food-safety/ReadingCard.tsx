@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IconText } from "@/components/ui/IconText";
 import { Text } from "@/components/ui/Text";
 import type { Reading } from "@/lib/food-safety/readings";
-import { formatTime } from "@/lib/format";
+import { formatShortName, formatTime } from "@/lib/format";
 import { formatCelsius, formatLimits, type TemperatureLimits } from "@/lib/temperature";
 import { spacing } from "@/lib/theme";
 
@@ -58,7 +58,7 @@ export function ReadingCard({ reading, limits, timeZone, onMarkMistake }: Readin
             {value}
           </Text>
           <Text variant="metadata" tone="secondary">
-            {time} · {reading.loggedByName}
+            {time} · {formatShortName(reading.loggedByName)}
           </Text>
         </View>
         <ReadingBadge reading={reading} />

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { IconText } from "@/components/ui/IconText";
-import { isReceiptDelayed } from "@/lib/food-safety/readings";
+import { isDeliveredLate } from "@/lib/comments/timeline";
 import { formatDateTime } from "@/lib/format";
 
 type ReceiptNoticeProps = {
@@ -12,7 +12,7 @@ type ReceiptNoticeProps = {
 
 export function ReceiptNotice({ occurredAt, receivedAt, timeZone }: ReceiptNoticeProps) {
   const { t, i18n } = useTranslation();
-  if (!occurredAt || !receivedAt || !isReceiptDelayed(occurredAt, receivedAt)) return null;
+  if (!occurredAt || !receivedAt || !isDeliveredLate(occurredAt, receivedAt)) return null;
   return (
     <IconText icon="upload-cloud">
       {t("foodSafety.received", { time: formatDateTime(receivedAt, timeZone, i18n.language) })}

@@ -15,7 +15,13 @@ export function Sparkline({ readings, limits }: SparklineProps) {
   const samples = readings.map(({ valueC }, index) => ({ position: -index, valueC }));
   const { bandTop, bandBottom, points } = layOutPlot(samples, limits, SIZE);
   return (
-    <Svg width={SIZE.width} height={SIZE.height} aria-hidden>
+    <Svg
+      aria-hidden
+      viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}
+      width="100%"
+      height={SIZE.height}
+      preserveAspectRatio="xMaxYMid"
+    >
       <Rect
         y={bandTop}
         width={SIZE.width}

@@ -15,6 +15,8 @@ import { ReadingBadge } from "./ReadingBadge";
 import { Sparkline } from "./Sparkline";
 import { UnsentNotice } from "./UnsentNotice";
 
+const MAX_QUOTED_NOTE_LENGTH = 120;
+
 type UnitCardProps = {
   unit: TemperatureUnit;
   /** Newest first, queued ones included. */
@@ -24,6 +26,11 @@ type UnitCardProps = {
   onOpen: () => void;
   onLog: () => void;
 };
+
+function truncateNote(note: string): string {
+  const excerpt = Array.from(note).slice(0, MAX_QUOTED_NOTE_LENGTH).join("");
+  return excerpt === note ? note : `${excerpt}…`;
+}
 
 export function UnitCard({ unit, readings, now, location, onOpen, onLog }: UnitCardProps) {
   const { t, i18n } = useTranslation();
@@ -65,16 +72,20 @@ export function UnitCard({ unit, readings, now, location, onOpen, onLog }: UnitC
       <View style={[styles.row, styles.passThrough]}>
         <View style={[styles.figures, styles.passive]}>
           {latest ? (
-            <Text variant="display" tone={valueTone} tabular>
+            <Text variant="display" tone={valueTone} tabular style={styles.value}>
               {formatTemperature(latest.valueC, i18n.language)}
               <Text variant="heading" tone={valueTone}>
                 {"\u00A0°C"}
               </Text>
             </Text>
           ) : (
-            <Text tone="secondary">{t("foodSafety.noReadings")}</Text>
+            <Text tone="secondary" style={styles.value}>
+              {t("foodSafety.noReadings")}
+            </Text>
           )}
-          <Sparkline readings={readings.slice(0, TREND_LENGTH)} limits={unit} />
+          <View style={styles.fill}>
+            <Sparkline readings={readings.slice(0, TREND_LENGTH)} limits={unit} />
+          </View>
         </View>
         <Button
           size="small"
@@ -90,7 +101,7 @@ export function UnitCard({ unit, readings, now, location, onOpen, onLog }: UnitC
         {isFail && !latest.queueEntry && (
           <IconText icon="bell" tone="danger">
             {t(latest.note ? "foodSafety.notifiedWithNote" : "foodSafety.notified", {
-              note: latest.note,
+              note: truncateNote(latest.note),
             })}
           </IconText>
         )}
@@ -112,12 +123,7 @@ const styles = StyleSheet.create({
   passThrough: { pointerEvents: "box-none" },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   fill: { flex: 1 },
-  figures: {
-    flex: 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-  },
+  figures: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  value: { flexShrink: 1 },
   notices: { gap: spacing.xs },
 });

@@ -46,7 +46,7 @@ export function ReportFilters({ state, today, children }: ReportFiltersProps) {
         <ListRow
           icon="calendar"
           title={t(`reports.periods.${preset}`)}
-          value={isCustom ? undefined : formatDayRange(range.from, range.to, i18n.language)}
+          subtitle={isCustom ? undefined : formatDayRange(range.from, range.to, i18n.language)}
           accessibilityHint={t("reports.period")}
           onPress={() => setSheetVisible(true)}
         />

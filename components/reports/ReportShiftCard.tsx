@@ -1,20 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Badge } from "@/components/ui/Badge";
+import { ShiftBadge } from "@/components/shifts/ShiftBadge";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import type { Schemas } from "@/lib/api/types";
-import { formatCompactDuration, formatDay, formatTime } from "@/lib/format";
+import { formatCompactDuration, formatDay } from "@/lib/format";
+import { formatTimeRange } from "@/lib/shifts/hours";
 import { spacing } from "@/lib/theme";
 
-const MARKS = {
-  awaitingReview: { tone: "warning", icon: "alert-circle" },
-  open: { tone: "success", icon: "clock" },
-  voided: { tone: "neutral", icon: "slash" },
-  manual: { tone: "neutral", icon: "edit-3" },
-  corrected: { tone: "accent", icon: "edit-2" },
-} as const;
+const STATUS_LABELS = { awaitingReview: "needsReview", open: "open", voided: "voided" } as const;
 
 type ReportShiftCardProps = {
   shift: Schemas["HoursReportShift"];
@@ -23,10 +18,10 @@ type ReportShiftCardProps = {
 };
 
 export function ReportShiftCard({ shift, showsLocation, onPress }: ReportShiftCardProps) {
-  const { t, i18n } = useTranslation();
-  const { status, clockInAt, clockOutAt, timezone } = shift;
+  const { i18n } = useTranslation();
+  const { status, clockOutAt, timezone } = shift;
   const marks = [
-    ...(status === "counted" ? [] : [status]),
+    ...(status === "counted" ? [] : [STATUS_LABELS[status]]),
     ...(["manual", "corrected"] as const).filter((flag) => shift[flag]),
   ];
 
@@ -42,13 +37,13 @@ export function ReportShiftCard({ shift, showsLocation, onPress }: ReportShiftCa
       <View style={styles.texts}>
         <Text variant="rowTitle">{formatDay(shift.businessDay, i18n.language)}</Text>
         <Text variant="metadata" tone="secondary" tabular>
-          {formatTime(clockInAt, timezone)} – {clockOutAt ? formatTime(clockOutAt, timezone) : "…"}
+          {formatTimeRange(shift, timezone)}
           {showsLocation && ` · ${shift.locationName}`}
         </Text>
         {marks.length > 0 && (
           <View style={styles.marks}>
             {marks.map((mark) => (
-              <Badge key={mark} {...MARKS[mark]} label={t(`reports.hours.marks.${mark}`)} />
+              <ShiftBadge key={mark} label={mark} />
             ))}
           </View>
         )}
@@ -57,7 +52,7 @@ export function ReportShiftCard({ shift, showsLocation, onPress }: ReportShiftCa
         <Text
           variant="rowTitle"
           tabular
-          tone={status === "counted" ? "primary" : MARKS[status].tone}
+          tone={status === "counted" ? "primary" : "secondary"}
           style={status === "voided" && styles.voided}
         >
           {formatCompactDuration(shift.seconds, i18n.language)}

@@ -7,8 +7,9 @@ import {
 } from "@/components/food-safety/LogTemperatureSheet";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useEnqueue } from "@/hooks/offline-queue/use-offline-queue";
+import { useIsOnline, useIsServerReachable } from "@/hooks/use-connection";
 import type { TemperatureUnit } from "@/lib/food-safety/readings";
-import { formatCelsius } from "@/lib/temperature";
+import { formatCelsius, isWithinLimits } from "@/lib/temperature";
 
 import { logTemperatureWrite } from "./queued-writes";
 
@@ -17,6 +18,8 @@ export function useLogSheet() {
   const { t, i18n } = useTranslation();
   const toast = useToast();
   const enqueue = useEnqueue(logTemperatureWrite);
+  const isOnline = useIsOnline();
+  const isServerReachable = useIsServerReachable();
   const [unit, setUnit] = useState<TemperatureUnit>();
   const [isVisible, setIsVisible] = useState(false);
 
@@ -28,8 +31,12 @@ export function useLogSheet() {
   async function saveReading({ id, name, minC, maxC }: TemperatureUnit, input: ReadingInput) {
     if (!(await enqueue(id, { ...input, unitName: name, minC, maxC }))) return false;
     setIsVisible(false);
-    const value = formatCelsius(input.valueC, i18n.language);
-    toast.success(t("foodSafety.log.saved", { name, value }));
+    if (!(isOnline && isServerReachable) && !isWithinLimits(input.valueC, { minC, maxC })) {
+      toast.error(t("foodSafety.unsentFail"));
+    } else {
+      const value = formatCelsius(input.valueC, i18n.language);
+      toast.success(t("foodSafety.log.saved", { name, value }));
+    }
     return true;
   }
 

@@ -1,4 +1,10 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import {
+  queryOptions,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 
 import { useQueueEntries } from "@/hooks/offline-queue/use-offline-queue";
 import { useMembership } from "@/hooks/session/use-membership";
@@ -9,22 +15,31 @@ import {
   type TempLog,
   toQueuedReading,
 } from "@/lib/food-safety/readings";
+import { HOUR_MS } from "@/lib/time-zone";
 
 import { storeTempLog } from "./cache";
 import { foodSafetyKeys } from "./keys";
 import { logTemperatureWrite } from "./queued-writes";
 
-export function useTemperatureUnits() {
+function useUnitsQueryOptions() {
   const api = useApi();
   const { locationId } = useMembership();
-  return useQuery({
+  return queryOptions({
     queryKey: foodSafetyKeys.units(locationId),
     queryFn: async () =>
       (await api.get("/temperature-units", { params: { query: { locationId } } })).items,
-    staleTime: 0,
-    // Logging offline needs the units and their limits.
     meta: { persistence: "essential" },
   });
+}
+
+export function useTemperatureUnits() {
+  return useQuery({ ...useUnitsQueryOptions(), staleTime: 0 });
+}
+
+/** Caches the units and their limits, so that even the first reading can be logged offline. */
+export function usePrefetchTemperatureUnits(): void {
+  const enabled = useMembership().business.enabledModules.includes("temperatureLog");
+  useQuery({ ...useUnitsQueryOptions(), enabled, staleTime: HOUR_MS, notifyOnChangeProps: [] });
 }
 
 export function useTemperatureHistory(equipmentId: string) {

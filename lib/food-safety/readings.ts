@@ -2,7 +2,6 @@ import type { Schemas } from "@/lib/api/types";
 import { type BusinessDaySettings, getBusinessDay } from "@/lib/business-day";
 import type { QueueEntry } from "@/lib/offline-queue/types";
 import { isWithinLimits, type TemperatureLimits } from "@/lib/temperature";
-import { MINUTE_MS } from "@/lib/time-zone";
 
 export type TempLog = Schemas["TempLogResponse"];
 export type TemperatureUnit = Schemas["TemperatureUnitResponse"];
@@ -18,7 +17,6 @@ export type Reading = Omit<TempLog, "locationId" | "equipmentId" | "loggedBy" | 
 
 export const MAX_NOTE_LENGTH = 2000;
 export const TREND_LENGTH = 7;
-const MAX_UNREPORTED_DELAY_MS = 10 * MINUTE_MS;
 
 export function toQueuedReading(
   queueEntry: QueueEntry<ReadingPayload>,
@@ -48,9 +46,4 @@ export function mergeReadings<Item extends Pick<Reading, "id" | "loggedAt">>(
   return [...itemsById.values()].sort(
     (first, second) => Date.parse(second.loggedAt) - Date.parse(first.loggedAt),
   );
-}
-
-/** Whether a record waited in a phone's queue long enough for the history to show both times. */
-export function isReceiptDelayed(occurredAt: string, receivedAt: string): boolean {
-  return Date.parse(receivedAt) - Date.parse(occurredAt) > MAX_UNREPORTED_DELAY_MS;
 }

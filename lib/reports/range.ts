@@ -1,8 +1,7 @@
-import { getISODay } from "date-fns/getISODay";
 import { getDaysInMonth } from "date-fns/getDaysInMonth";
 import { parseISO } from "date-fns/parseISO";
 
-import { addDays } from "@/lib/business-day";
+import { addDays, getWeekStart } from "@/lib/business-day";
 import { getErrorText } from "@/lib/i18n";
 
 /** Business days, inclusive. */
@@ -14,7 +13,7 @@ export type RangePreset = (typeof RANGE_PRESETS)[number];
 const MAX_DAY_COUNT = 366;
 
 function getWeekRange(day: string): DayRange {
-  const from = addDays(day, 1 - getISODay(parseISO(day)));
+  const from = getWeekStart(day);
   return { from, to: addDays(from, 6) };
 }
 

@@ -71,7 +71,8 @@ test("a fail logged offline warns, survives a restart and alerts once", async ()
   await enterReading("Display fridge", "9");
   await fillField("Corrective action", "Unplugged");
   await press("Save and notify managers");
-  expect(await screen.findByText("Not sent yet. Tell a manager.")).toBeOnTheScreen();
+  // On the unit's card and in a toast.
+  await waitFor(() => expect(screen.getAllByText("Not sent yet. Tell a manager.")).toHaveLength(2));
 
   await phone.launch();
   await act(() => phone.controls.setOnline(true));

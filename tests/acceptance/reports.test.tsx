@@ -60,7 +60,7 @@ test("the member filter limits the export to that member", async () => {
 test("a member's shifts show which one awaits review", async () => {
   await openLastWeek();
   await press(/Tomas Stankus/);
-  expect(await screen.findByText("Awaiting review")).toBeOnTheScreen();
+  expect(await screen.findByText("To review")).toBeOnTheScreen();
 });
 
 test("an export that failed offline succeeds on Retry", async () => {

@@ -25,7 +25,7 @@ export function ChecksPane({ kind }: { kind: Schemas["CheckKind"] }) {
   const addAction = {
     label: t("foodSafety.checks.add"),
     icon: "plus",
-    onPress: () => navigation.navigate("TaskEditor", {}),
+    onPress: () => navigation.navigate("TaskEditor", { preset: { checkKind: kind } }),
   } as const;
 
   return (

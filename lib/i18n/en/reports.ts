@@ -28,13 +28,6 @@ export const texts = {
     byMember: "By member",
     emptyTitle: "No shifts in this period",
     emptyMessage: "Choose another period to see hours.",
-    marks: {
-      awaitingReview: "Awaiting review",
-      open: "On shift",
-      voided: "Voided",
-      manual: "Manual",
-      corrected: "Corrected",
-    },
   },
   tasks: { tab: "Tasks", title: "Task report" },
   compliance: { tab: "Food safety", title: "Food safety record" },

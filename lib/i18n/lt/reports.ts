@@ -37,13 +37,6 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     byMember: "Pagal darbuotoją",
     emptyTitle: "Šiuo laikotarpiu pamainų nėra",
     emptyMessage: "Pasirinkite kitą laikotarpį.",
-    marks: {
-      awaitingReview: "Laukia peržiūros",
-      open: "Dirba",
-      voided: "Anuliuota",
-      manual: "Įvesta ranka",
-      corrected: "Pataisyta",
-    },
   },
   tasks: { tab: "Užduotys", title: "Užduočių ataskaita" },
   compliance: { tab: "Maisto sauga", title: "Maisto saugos žurnalas" },

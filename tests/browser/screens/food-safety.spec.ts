@@ -36,8 +36,8 @@ test("staff log a temperature", async ({ page, t, signIn, device, capture }) => 
   await device.setOnline(false);
   await page.getByRole("button", { name: t("foodSafety.log.actions.closedDoor") }).click();
   await saveButton.click();
-  await expect(page.getByText(t("foodSafety.unsentFail"))).toBeVisible();
-  await capture("food-safety-units-offline");
+  await expect(page.getByText(t("foodSafety.unsentFail")).first()).toBeVisible();
+  await capture("food-safety-units-offline", { height: 960 });
 });
 
 test("units not logged today", async ({ page, t, server, signIn, capture }) => {
