@@ -28,11 +28,10 @@ export function Conversation({ questions, query }: ConversationProps) {
   // To the top of the exchange, not the end of the list: a long answer is read from its start.
   function revealNewest({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (revealedId.current === newestId) return;
-    const animated = revealedId.current !== undefined;
     revealedId.current = newestId;
     // The scroll view learns its new content size after this layout pass.
     requestAnimationFrame(() =>
-      scrollRef.current?.scrollTo({ y: layout.y - spacing.sm, animated }),
+      scrollRef.current?.scrollTo({ y: layout.y - spacing.sm, animated: false }),
     );
   }
 

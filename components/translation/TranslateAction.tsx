@@ -37,11 +37,11 @@ export function TranslateAction({ translation, style }: TranslateActionProps) {
         loading={status === "loading"}
         style={styles.button}
       />
-      {status === "translated" && <IconText>{t("translation.machineTranslation")}</IconText>}
+      {status === "translated" && (
+        <View style={styles.note}><IconText>{t("translation.machineTranslation")}</IconText></View>
+      )}
       {status === "failed" && (
-        <IconText icon="alert-circle" tone="danger">
-          {t("translation.failed")}
-        </IconText>
+        <View style={styles.note}><IconText icon="alert-circle" tone="danger">{t("translation.failed")}</IconText></View>
       )}
       {languages.length > 1 && (
         <ActionSheet
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   // Aligns the icon with the text above it.
   button: { marginLeft: -spacing.md },
+  note: { paddingVertical: spacing.sm },
 });

@@ -12,7 +12,7 @@ export const texts = {
   answer: {
     heading: "Answer from the handbook",
     updated: "Updated {{date}}",
-    partOfProcedure: "This is one section. Open it to read the rest.",
+    partOfProcedure: "This is part of a longer procedure. Open it to read the rest.",
     matchingStep: "Matches your question",
     machineTranslation: "Machine translation. If anything is unclear, check the original.",
     untranslated: "This procedure isn't in your language yet. We'll tell you when it is.",

@@ -14,7 +14,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   answer: {
     heading: "Atsakymas iš žinyno",
     updated: "Atnaujinta {{date}}",
-    partOfProcedure: "Tai vienas skyrius. Atidarykite visą instrukciją.",
+    partOfProcedure: "Tai tik dalis ilgesnės instrukcijos. Atidarykite ją visą.",
     matchingStep: "Atitinka jūsų klausimą",
     machineTranslation: "Mašininis vertimas. Jei kas neaišku, žiūrėkite originalą.",
     untranslated: "Šios instrukcijos jūsų kalba dar nėra. Pranešime, kai ji bus parengta.",

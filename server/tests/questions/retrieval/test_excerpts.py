@@ -51,6 +51,13 @@ def test_a_long_procedure_without_headings_is_quoted_whole():
     assert select("Manual", f"{PADDING}\n\n{STEPS}", "how much float").is_whole_procedure
 
 
+def test_an_oversized_section_is_quoted_around_the_match():
+    padding = f"{PADDING}\n\n" * 10
+    excerpt = select("Manual", f"{padding}{STEPS}\n{padding}", "how much float")
+    assert STEPS in join_blocks(excerpt.blocks)
+    assert len(join_blocks(excerpt.blocks)) < len(padding)
+
+
 def test_steps_are_numbered_as_markdown_renders_them():
     blocks = split_blocks("3. One\n3. Two\n   - nested\n\n- bullet\n")
     assert [block.step_number for block in blocks] == [3, 4, None]
