@@ -38,10 +38,16 @@ export function TranslateAction({ translation, style }: TranslateActionProps) {
         style={styles.button}
       />
       {status === "translated" && (
-        <View style={styles.note}><IconText>{t("translation.machineTranslation")}</IconText></View>
+        <View style={styles.note}>
+          <IconText>{t("translation.machineTranslation")}</IconText>
+        </View>
       )}
       {status === "failed" && (
-        <View style={styles.note}><IconText icon="alert-circle" tone="danger">{t("translation.failed")}</IconText></View>
+        <View style={styles.note}>
+          <IconText icon="alert-circle" tone="danger">
+            {t("translation.failed")}
+          </IconText>
+        </View>
       )}
       {languages.length > 1 && (
         <ActionSheet

@@ -48,8 +48,11 @@ test("the interface is translated into one of the location's languages", async (
   expect(await screen.findByText("Мова")).toBeVisible();
 });
 
-test("a manager adds a translation language to the location", async () => {
-  await openFromMore("manager@example.com", "Location settings");
+test("the owner adds a translation language to the location", async () => {
+  await launchApp(server, "owner@example.com");
+  await press(/Old Town café/);
+  await press("More", "tab");
+  await press("Location settings");
   await press(/^Translation languages/);
   await press("Polski", "checkbox");
   await press("Save");

@@ -1,9 +1,10 @@
 from dataclasses import replace
+from functools import partial
 
 import anyio
 import pytest
 
-from crewmark.translations import cache
+from crewmark.translations import cache, service
 from tests.comments.factories import create_comment
 from tests.questions.factories import ask, create_procedure, post_reply
 from tests.support.server import read_error, read_json
@@ -106,6 +107,13 @@ def test_the_database_stays_available_during_an_engine_call(site, staff, runtime
 
     monkeypatch.setattr(runtime.translator, "translate", translate_after_writing)
     assert translate(staff, "procedure", create_procedure(site)).is_success
+
+
+def test_an_engine_that_never_answers_times_out(site, staff, runtime, monkeypatch):
+    monkeypatch.setattr(runtime.translator, "translate", lambda *_: anyio.sleep_forever())
+    monkeypatch.setattr(service, "TranslationJob", partial(cache.TranslationJob, timeout_seconds=0))
+    response = translate(staff, "procedure", create_procedure(site))
+    assert read_error(response) == (503, "translation_failed")
 
 
 def test_interface_texts_keep_their_placeholders(site, staff):

@@ -1,5 +1,5 @@
 import { expect, test } from "../support";
-import { openFromMore } from "../support/navigation";
+import { openFromMore, pickLocation } from "../support/navigation";
 
 test("a reply is translated after a failure", async ({ page, t, signIn, network, capture }) => {
   await signIn("staff@example.com");
@@ -30,7 +30,8 @@ test("Settings offers a machine-translated interface", async ({ page, t, signIn,
 });
 
 test("Location settings chooses the languages", async ({ page, t, signIn, capture }) => {
-  await signIn("manager@example.com");
+  await signIn("owner@example.com");
+  await pickLocation(page);
   await openFromMore(page, t, "locationSettings");
   await page.getByRole("button", { name: t("translation.location.title") }).click();
   await expect(page.getByRole("checkbox", { name: "Polski" })).toBeVisible();
@@ -39,8 +40,9 @@ test("Location settings chooses the languages", async ({ page, t, signIn, captur
 
 test("Location settings says what is needed", async ({ page, t, signIn, network, capture }) => {
   await network.respond("/translations/settings", { isAvailable: false, languages: [] });
-  await signIn("manager@example.com");
+  await signIn("owner@example.com");
+  await pickLocation(page);
   await openFromMore(page, t, "locationSettings");
   await expect(page.getByText(t("translation.location.unavailable"))).toBeVisible();
-  await capture("translation/no-engine", { height: 1200 });
+  await capture("translation/no-engine", { height: 1500 });
 });

@@ -52,4 +52,6 @@ def _select_block_indexes(query: Query, document: Document, passage: Passage) ->
         return indexes
     position = document.passages.index(passage)
     neighbors = document.passages[max(position - 1, 0) : position + 2]
-    return range(min(neighbors[0].terms_by_block_index), max(neighbors[-1].terms_by_block_index) + 1)
+    return range(
+        min(neighbors[0].terms_by_block_index), max(neighbors[-1].terms_by_block_index) + 1
+    )
