@@ -97,7 +97,7 @@ test("it stops watching under another screen", async () => {
 
 test("a permission granted in the settings is noticed on return", async () => {
   const { getStatus, controls } = await renderPosition();
-  controls.setPermission("location", "blocked");
+  await act(async () => controls.setPermission("location", "blocked"));
   await advanceTime(2000);
   expect(getStatus()).toBe("blocked");
 
