@@ -33,7 +33,7 @@ export function DraftComposer(props: DraftComposerProps) {
   const { files } = useAdapters();
   const { getDraft, updateDraft } = useDraftStore();
   const draft = useDraft(taskId);
-  const sendDraft = useSendDraft(taskId);
+  const sendDraft = useSendDraft(taskId, onSend);
   const update = (changes: Partial<CommentDraft>) => updateDraft(taskId, changes);
 
   const remainingPhotoCount = MAX_PHOTO_COUNT - draft.photos.length;
@@ -58,10 +58,7 @@ export function DraftComposer(props: DraftComposerProps) {
       mode="send"
       draft={draft}
       onChange={update}
-      onSubmit={() => {
-        void sendDraft(taskTitle, props.suggestions);
-        onSend();
-      }}
+      onSubmit={() => void sendDraft(taskTitle, props.suggestions)}
       leading={
         <IconButton
           icon="camera"

@@ -1,13 +1,9 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import { type ReactElement, type RefObject, useCallback, useEffect, useState } from "react";
+import { type ReactElement, type RefObject, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import {
-  END_THRESHOLD,
-  type TimelineRef,
-  useTimelinePosition,
-} from "@/hooks/comments/use-timeline-position";
+import { type TimelineRef, useTimelinePosition } from "@/hooks/comments/use-timeline-position";
 import type { TimelineRow } from "@/lib/comments/timeline";
 import { formatRelativeDay } from "@/lib/format";
 import { spacing } from "@/lib/theme";
@@ -16,10 +12,6 @@ import { CommentRow, type RowContext } from "./CommentRow";
 import { EventRow } from "./EventRow";
 import { LatestButton } from "./LatestButton";
 import { TimelineDivider } from "./TimelineDivider";
-
-const CONTENT_POSITION = { autoscrollToBottomThreshold: END_THRESHOLD };
-/** For 100 ms after mounting or a change of data, FlashList's own scrolling overrides any other. */
-const LIST_SETTLE_MS = 150;
 
 type TimelineProps = {
   listRef: RefObject<TimelineRef | null>;
@@ -39,20 +31,16 @@ type TimelineProps = {
 export function Timeline(props: TimelineProps) {
   const { listRef, rows, context, today, highlightedId, newCount } = props;
   const { t, i18n } = useTranslation();
-  const { isScrolledUp, handleLoad, handleScroll, handleResize } = useTimelinePosition(listRef);
+  const { isScrolledUp, handleLoad, handleScroll, handleResize } = useTimelinePosition(
+    listRef,
+    rows,
+    highlightedId,
+  );
   const [initialIndex] = useState(() => {
     const unreadIndex = rows.findIndex((row) => row.type === "unread");
     // The row above the divider shows where the reader left off.
     return unreadIndex < 0 ? rows.length - 1 : Math.max(unreadIndex - 1, 0);
   });
-
-  const highlightedIndex = rows.findIndex((row) => row.key === highlightedId);
-  useEffect(() => {
-    if (highlightedIndex < 0) return;
-    const position = { index: highlightedIndex, viewPosition: 0.3, animated: true };
-    const timer = setTimeout(() => listRef.current?.scrollToIndex(position), LIST_SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [highlightedIndex, listRef]);
 
   const renderRow = useCallback(
     ({ item: row }: ListRenderItemInfo<TimelineRow>) => {
@@ -82,7 +70,6 @@ export function Timeline(props: TimelineProps) {
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
         initialScrollIndex={initialIndex}
-        maintainVisibleContentPosition={CONTENT_POSITION}
         ListHeaderComponent={props.header}
         onStartReached={props.onStartReached}
         onStartReachedThreshold={1}

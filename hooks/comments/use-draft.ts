@@ -20,7 +20,7 @@ export function useDraft(taskId: string): CommentDraft {
 }
 
 /** Returns a function that moves the task's draft into the offline queue. */
-export function useSendDraft(taskId: string) {
+export function useSendDraft(taskId: string, onQueued: () => void) {
   const { t } = useTranslation();
   const { getDraft, updateDraft } = useDraftStore();
   const enqueue = useEnqueue(commentWrite);
@@ -37,6 +37,7 @@ export function useSendDraft(taskId: string) {
     updateDraft(taskId, EMPTY_DRAFT);
     const payload = { ...content, ...mentionFields, text, taskTitle, photoPaths: [] };
     if (!(await enqueue(taskId, payload))) return updateDraft(taskId, draft);
+    onQueued();
     playHaptic("selection");
     await askForPushPermission();
   };

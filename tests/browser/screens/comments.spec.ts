@@ -75,6 +75,7 @@ test("actions, reactions and editing", async ({
   await expect(page.getByRole("heading", { name: t("comments.reactions.title") })).toBeVisible();
   await capture("comments/reactions");
   await page.getByRole("button", { name: t("common.close") }).click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 
   await longPress(findComment(page, "Got it, thanks."));
   await expect(page.getByRole("button", { name: t("common.copy") })).toBeVisible();
@@ -217,8 +218,11 @@ test.describe("a long thread", () => {
     await network.hang(/cursor=/);
     await openThread(thread);
     await expect(findComment(page, "See above")).toBeInViewport();
-    await thread.post("Followed");
+    const followed = await thread.post("Followed");
     await expect(findComment(page, "Followed")).toBeInViewport();
+    await expect
+      .poll(async () => (await thread.load()).readers.map((reader) => reader.readSequence))
+      .toContain(followed.sequence);
 
     await getTimeline(page).hover();
     await page.mouse.wheel(0, -700);
@@ -240,6 +244,8 @@ test.describe("a long thread", () => {
 
   test("a quote scrolls to an original on an older page", async ({
     page,
+    t,
+    composer,
     server,
     capture,
     findThread,
@@ -251,6 +257,10 @@ test.describe("a long thread", () => {
     await page.getByRole("button", { name: /Note 0/ }).click();
     await expect(findComment(page, "Note 0")).toBeInViewport();
     await capture("comments/quote-revealed");
+
+    await composer.fill("Back at the end");
+    await page.getByRole("button", { name: t("common.send"), exact: true }).click();
+    await expect(findComment(page, "Back at the end")).toBeInViewport();
   });
 });
 
