@@ -2,16 +2,13 @@ import { StackActions, useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
-import { useDayTasks } from "@/hooks/tasks/use-day-tasks";
-import { useBusinessDay } from "@/hooks/use-now";
-import { findNextTask } from "@/lib/tasks/sections";
+import { useUnfinishedTasks } from "@/hooks/tasks/use-day-tasks";
 
-/** Leads from a finished task to the user's next one of today, or back to the list. */
+/** Leads from a finished task to the user's most urgent one of today, or back to the list. */
 export function NextTaskButton({ taskId }: { taskId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ownTasks = useDayTasks(useBusinessDay()).data?.items.filter((task) => task.isOwn) ?? [];
-  const nextTask = findNextTask(ownTasks, taskId);
+  const nextTask = useUnfinishedTasks().find((task) => task.id !== taskId);
 
   if (!nextTask) {
     return (

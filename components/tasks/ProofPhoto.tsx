@@ -33,7 +33,7 @@ export function ProofPhoto({ photo, signOff, uploadProgress, onOpen, onRetake }:
           onPress={() => onOpen()}
           style={({ pressed }) => pressed && styles.pressed}
         >
-          <MediaImage photo={photo} style={styles.image} />
+          <MediaImage photo={photo} label={t("tasks.photo")} style={styles.image} />
         </Pressable>
         {onRetake && (
           <Button

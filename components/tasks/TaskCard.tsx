@@ -60,7 +60,9 @@ export function TaskCard({ onPress, onComplete, style, ...metadataProps }: TaskC
         </Text>
         <TaskMetadata {...metadataProps} />
       </View>
-      {task.photo ? <MediaImage photo={task.photo} style={styles.thumbnail} /> : null}
+      {task.photo ? (
+        <MediaImage photo={task.photo} label={t("tasks.photo")} style={styles.thumbnail} />
+      ) : null}
     </Card>
   );
 }

@@ -95,7 +95,7 @@ export function TaskDetail({ task: originalTask, onRefresh }: TaskDetailProps) {
         )}
         <RejectedChanges taskId={task.id} />
         {task.description ? <Text selectable>{task.description}</Text> : null}
-        <TranslateAction translation={translation} />
+        <TranslateAction translation={translation} style={styles.translate} />
         {task.checklistItems.length > 0 && (
           <TaskChecklist {...sectionProps} missingItemRef={missingItemRef} onCheck={checkItem} />
         )}
@@ -106,4 +106,8 @@ export function TaskDetail({ task: originalTask, onRefresh }: TaskDetailProps) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  // Its touch target is taller than its text.
+  translate: { marginVertical: -spacing.md },
+});

@@ -12,8 +12,9 @@ import { isAfterMidnight } from "@/lib/business-day";
 import { formatTime } from "@/lib/format";
 import { groupTasks, type TaskSection } from "@/lib/tasks/sections";
 import type { Task } from "@/lib/tasks/types";
-import { sizes, spacing } from "@/lib/theme";
+import { spacing } from "@/lib/theme";
 
+import { FinishedToggle } from "./FinishedToggle";
 import { TaskCard } from "./TaskCard";
 
 type TaskSectionListProps = {
@@ -36,24 +37,32 @@ export function TaskSectionList({ tasks, header, footer, onRefresh }: TaskSectio
     data: section.kind === "finished" && !isExpanded ? [] : section.tasks,
   }));
 
-  function getHeaderProps(section: TaskSection) {
-    if (section.kind === "due") {
-      const time = formatTime(section.dueAt, location.timezone);
-      const isNight = isAfterMidnight(time, location.dayStartHour);
-      return {
-        title: t("tasks.due", { time }),
-        detail: isNight ? t("tasks.afterMidnight") : undefined,
-      };
+  function renderHeader(section: TaskSection) {
+    switch (section.kind) {
+      case "overdue":
+        return (
+          <SectionHeader tone="danger" title={t("tasks.status.overdue")} style={styles.header} />
+        );
+      case "due": {
+        const time = formatTime(section.dueAt, location.timezone);
+        const isNight = isAfterMidnight(time, location.dayStartHour);
+        return (
+          <SectionHeader
+            title={t("tasks.due", { time })}
+            detail={isNight ? t("tasks.afterMidnight") : undefined}
+            style={styles.header}
+          />
+        );
+      }
+      case "finished":
+        return (
+          <FinishedToggle
+            taskCount={section.tasks.length}
+            expanded={isExpanded}
+            onChange={setExpanded}
+          />
+        );
     }
-    if (section.kind === "overdue") {
-      return { title: t("tasks.status.overdue"), tone: "danger" as const };
-    }
-    const taskCount = section.tasks.length;
-    const label = isExpanded ? t("tasks.today.hide") : t("tasks.today.show", { taskCount });
-    return {
-      title: t("tasks.today.finished"),
-      action: { label, onPress: () => setExpanded(!isExpanded) },
-    };
   }
 
   return (
@@ -66,9 +75,7 @@ export function TaskSectionList({ tasks, header, footer, onRefresh }: TaskSectio
       contentContainerStyle={[listContentStyle, styles.content]}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      renderSectionHeader={({ section }) => (
-        <SectionHeader {...getHeaderProps(section)} style={styles.sectionHeader} />
-      )}
+      renderSectionHeader={({ section }) => renderHeader(section)}
       renderItem={({ item }) => <TaskCard {...getCardProps(item)} style={styles.card} />}
     />
   );
@@ -76,6 +83,6 @@ export function TaskSectionList({ tasks, header, footer, onRefresh }: TaskSectio
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  sectionHeader: { minHeight: sizes.touchTarget, paddingTop: spacing.sm, alignContent: "center" },
+  header: { paddingTop: spacing.md, paddingBottom: spacing.md },
   card: { marginBottom: spacing.sm },
 });

@@ -20,9 +20,3 @@ export function groupTasks(tasks: readonly Task[], now: number): TaskSection[] {
   ];
   return sections.filter((section) => section.tasks.length > 0);
 }
-
-/** The first unfinished task after `taskId` in due order, or else the first one before it. */
-export function findNextTask(tasks: readonly Task[], taskId: string): Task | undefined {
-  const laterTasks = tasks.slice(tasks.findIndex((task) => task.id === taskId) + 1);
-  return [...laterTasks, ...tasks].find((task) => task.id !== taskId && !isFinished(task));
-}

@@ -3,9 +3,11 @@ import { randomUUID } from "node:crypto";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { HOUR_MS } from "@/lib/time-zone";
 import { createPhone, fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 
 const server = setUpServer();
+afterEach(() => jest.restoreAllMocks());
 
 const STAFF = "staff@example.com";
 const MANAGER = "manager@example.com";
@@ -151,14 +153,15 @@ test("work done offline survives a restart and is delivered once, with its own t
 
 test("tomorrow's tasks open offline after the day has rolled over", async () => {
   await assignTask("Defrost the freezer", { startDate: "2027-01-12" });
-  await server.setClock("2027-01-12T01:59:52Z");
   const { controls } = await launchApp(server, STAFF);
   await screen.findByText("Monday, 11 Jan");
   await waitUntilCached("Defrost the freezer");
   act(() => controls.setOnline(false));
 
-  await screen.findByText("Tuesday, 12 Jan", {}, { timeout: 15_000 });
+  const getRealNow = Date.now;
+  jest.spyOn(Date, "now").mockImplementation(() => getRealNow() + 20 * HOUR_MS);
 
+  expect(await screen.findByText("Tuesday, 12 Jan")).toBeVisible();
   expect(await screen.findByText("Defrost the freezer")).toBeVisible();
 });
 
@@ -223,9 +226,11 @@ test("a photo taken just before Android killed the app reaches its task", async 
 
 test("a manager reopens a task with a reason", async () => {
   const staff = await signIn(STAFF);
-  await staff.post(`/tasks/${(await staff.findTask(ROBOT_TASK)).id}/complete`, { id: randomUUID() });
+  await staff.post(`/tasks/${(await staff.findTask(ROBOT_TASK)).id}/complete`, {
+    id: randomUUID(),
+  });
   await launchApp(server, MANAGER);
-  await press("Show 1");
+  await press(/^Finished/);
   await openTask(ROBOT_TASK);
   expect(await screen.findByText("On behalf of Scrubber 1")).toBeVisible();
 

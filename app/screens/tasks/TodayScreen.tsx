@@ -104,5 +104,5 @@ export function TodayScreen() {
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md },
-  footer: { paddingTop: spacing.md },
+  footer: { paddingTop: spacing.sm },
 });

@@ -21,8 +21,6 @@ export const texts = {
   today: {
     myTasks: "My tasks",
     finished: "Finished",
-    show: "Show {{taskCount}}",
-    hide: "Hide",
     emptyTitle: "No tasks for you today",
     emptyMessage: "When a manager gives you or your role a task, it shows up here.",
     managerEmptyMessage: "Tasks for you, your role tags, robots and equipment show up here.",

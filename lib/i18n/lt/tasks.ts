@@ -35,8 +35,6 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   today: {
     myTasks: "Mano užduotys",
     finished: "Užbaigtos",
-    show: "Rodyti ({{taskCount}})",
-    hide: "Slėpti",
     emptyTitle: "Šiandien užduočių neturite",
     emptyMessage: "Kai vadovas paskirs užduotį jums ar jūsų pareigoms, ją matysite čia.",
     managerEmptyMessage: "Čia matysite savo, savo pareigų, robotų ir įrangos užduotis.",

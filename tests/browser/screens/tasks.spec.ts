@@ -23,7 +23,7 @@ test("Today", async ({ page, t, signIn, capture }) => {
   await expect(page.getByText(ESPRESSO_BAR)).toBeVisible();
   await capture("tasks/today");
 
-  await page.getByRole("button", { name: t("tasks.today.show", { taskCount: 2 }) }).click();
+  await page.getByRole("button", { name: t("tasks.today.finished") }).click();
   await capture("tasks/today-finished", { height: 1200 });
 
   const title = "Empty the floor robot";
@@ -71,7 +71,10 @@ test("Today after a failed load", async ({ page, t, signIn, network, capture }) 
 test("doing a task", async ({ page, t, signIn, capture }) => {
   await signIn("staff@example.com");
   await openTask(page, ESPRESSO_BAR);
-  const completeButton = page.getByRole("button", { name: t("tasks.detail.complete"), exact: true });
+  const completeButton = page.getByRole("button", {
+    name: t("tasks.detail.complete"),
+    exact: true,
+  });
   await expect(page.getByText("Dial in the grinder")).toBeVisible();
   await capture("tasks/detail-blocked");
 
@@ -97,7 +100,10 @@ test("a tap on the blocked button scrolls to what is missing", async ({ page, t,
   await page.getByRole("heading", { name: ESPRESSO_BAR }).scrollIntoViewIfNeeded();
   await expect(page.getByText(t("tasks.proof.add"))).not.toBeInViewport();
 
-  const completeButton = page.getByRole("button", { name: t("tasks.detail.complete"), exact: true });
+  const completeButton = page.getByRole("button", {
+    name: t("tasks.detail.complete"),
+    exact: true,
+  });
   await completeButton.click({ force: true });
 
   await expect(page.getByText(t("tasks.proof.add"))).toBeInViewport();
@@ -118,7 +124,7 @@ test("an overdue task offline", async ({ page, t, signIn, device, capture }) => 
   await capture("tasks/detail-late");
 
   await page.getByRole("button", { name: t("common.back") }).click();
-  await page.getByRole("button", { name: t("tasks.today.show", { taskCount: 3 }) }).click();
+  await page.getByRole("button", { name: t("tasks.today.finished") }).click();
   await capture("tasks/today-offline", { height: 1200 });
 });
 
