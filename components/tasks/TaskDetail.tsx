@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { TaskCommentsSection } from "@/components/comments/TaskCommentsSection";
+import { TaskHandover } from "@/components/comments/TaskHandover";
 import { DetailHeader } from "@/components/navigation/DetailHeader";
 import { TranslateAction } from "@/components/translation/TranslateAction";
 import { Button } from "@/components/ui/Button";
@@ -96,6 +97,7 @@ export function TaskDetail({ task: originalTask, onRefresh }: TaskDetailProps) {
         <RejectedChanges taskId={task.id} />
         {task.description ? <Text selectable>{task.description}</Text> : null}
         <TranslateAction translation={translation} style={styles.translate} />
+        <TaskHandover taskId={task.id} />
         {task.checklistItems.length > 0 && (
           <TaskChecklist {...sectionProps} missingItemRef={missingItemRef} onCheck={checkItem} />
         )}

@@ -5,14 +5,11 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { isDeliveredLate } from "@/lib/comments/timeline";
 import { formatDelay, formatWorkTime, type TaskViewer } from "@/lib/tasks/labels";
 import { getDelaySeconds } from "@/lib/tasks/rules";
 import type { Task } from "@/lib/tasks/types";
 import { radius, sizes, spacing, type Tone, tones } from "@/lib/theme";
-import { MINUTE_MS } from "@/lib/time-zone";
-
-/** A completion that reached the server later than this shows both times. */
-const NOTABLE_SYNC_DELAY_MS = 10 * MINUTE_MS;
 
 type TaskOutcomeCardProps = { task: Task; viewer: TaskViewer; onUndo?: () => void };
 type Outcome = { tone: Tone; title: string; lines: (string | false | null)[] };
@@ -43,7 +40,7 @@ function useOutcome(task: Task, viewer: TaskViewer): Outcome {
         task.assigneeKind !== "person" &&
         t("tasks.detail.onBehalfOf", { name: task.assigneeName }),
       receivedAt !== null &&
-        Date.parse(receivedAt) - Date.parse(completedAt) > NOTABLE_SYNC_DELAY_MS &&
+        isDeliveredLate(completedAt, receivedAt) &&
         t("tasks.detail.receivedAt", { time: formatInstant(receivedAt) }),
       task.hasDelayedChanges && t("tasks.unsent"),
     ],

@@ -1,4 +1,7 @@
-import { usePhotoPicker } from "@/hooks/media/use-photo-picker";
+import { useNavigation } from "@react-navigation/native";
+import { useEffect } from "react";
+
+import { getInterruptedPickerId, usePhotoPicker } from "@/hooks/media/use-photo-picker";
 import { useQueueEntries, useSendProgress } from "@/hooks/offline-queue/use-offline-queue";
 import type { Task } from "@/lib/tasks/types";
 
@@ -18,4 +21,15 @@ export function useProofCapture(task: Task) {
     onPhotos: (photos) => queueAction(task, { kind: "photo", photos, photoPaths: [] }),
   });
   return { ...picker, uploadProgress: useSendProgress(photoEntry?.id) ?? undefined };
+}
+
+/** If Android killed the app while the camera was open, reopens the task to receive its photo. */
+export function useResumeProofCapture(): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    void getInterruptedPickerId().then((pickerId) => {
+      if (!pickerId?.startsWith(PICKER_ID_PREFIX)) return;
+      navigation.navigate("TaskDetail", { taskId: pickerId.slice(PICKER_ID_PREFIX.length) });
+    });
+  }, [navigation]);
 }

@@ -13,10 +13,12 @@ import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { usePrefetchTemperatureUnits } from "@/hooks/food-safety/use-temperatures";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useDayTasks, usePrefetchTomorrow } from "@/hooks/tasks/use-day-tasks";
 import { useOverdueGroups } from "@/hooks/tasks/use-overdue-tasks";
 import { usePrefetchThreads } from "@/hooks/tasks/use-prefetch-threads";
+import { useResumeProofCapture } from "@/hooks/tasks/use-proof-capture";
 import { useBusinessDay } from "@/hooks/use-now";
 import { formatDay } from "@/lib/format";
 import { createLocationFilter } from "@/lib/query/query-client";
@@ -37,6 +39,8 @@ export function TodayScreen() {
 
   usePrefetchTomorrow();
   usePrefetchThreads(ownTasks);
+  usePrefetchTemperatureUnits();
+  useResumeProofCapture();
 
   const header = (
     <View style={styles.header}>

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from crewmark.businesses.models import Location
 from crewmark.context import CurrentMember, RequestContext, TransactionContext
@@ -10,9 +10,14 @@ from crewmark.errors import NotFoundError
 from crewmark.members.access import require_manager
 from crewmark.members.models import Membership
 from crewmark.members.roster import list_roster
-from crewmark.pagination import Page, fetch_newest_page
+from crewmark.pagination import fetch_newest_page
 from crewmark.tasks.models import RecurrenceType, TaskTemplate
-from crewmark.tasks.template_schemas import Recurrence, TaskTemplateQuery, TaskTemplateResponse
+from crewmark.tasks.template_schemas import (
+    Recurrence,
+    TaskTemplatePage,
+    TaskTemplateQuery,
+    TaskTemplateResponse,
+)
 from crewmark.tasks.visibility import list_task_assignees
 
 COPIED_FIELDS = TaskTemplateResponse.model_fields.keys() & TaskTemplate.__table__.columns.keys()
@@ -74,7 +79,7 @@ def get_template(context: RequestContext, template_id: str) -> TaskTemplateRespo
     return build_template_responses(context, template.location_id, [template])[0]
 
 
-def list_templates(context: RequestContext, query: TaskTemplateQuery) -> Page[TaskTemplateResponse]:
+def list_templates(context: RequestContext, query: TaskTemplateQuery) -> TaskTemplatePage:
     require_manager(context, query.location_id)
     condition = (
         and_(TaskTemplate.location_id == query.location_id, TaskTemplate.archived)
@@ -85,7 +90,10 @@ def list_templates(context: RequestContext, query: TaskTemplateQuery) -> Page[Ta
         context.session, select(TaskTemplate).where(condition), TaskTemplate.created_at, query
     )
     items = build_template_responses(context, query.location_id, templates)
-    return Page(items=items, next_cursor=next_cursor)
+    has_any_template = context.session.execute(
+        select(exists().where(TaskTemplate.location_id == query.location_id))
+    ).scalar_one()
+    return TaskTemplatePage(items=items, next_cursor=next_cursor, has_any_template=has_any_template)
 
 
 def list_unassigned_templates(context: TransactionContext, location_id: str) -> list[TaskTemplate]:

@@ -2,12 +2,12 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from crewmark.pagination import Page
 from crewmark.schemas import Id
 from crewmark.tasks import supervision, template_queries, templates
 from crewmark.tasks.schemas import TaskReasonRequest
 from crewmark.tasks.template_schemas import (
     TaskTemplateCreate,
+    TaskTemplatePage,
     TaskTemplateQuery,
     TaskTemplateResponse,
     TaskTemplateUpdate,
@@ -20,7 +20,7 @@ router = APIRouter(prefix="/task-templates")
 @router.get("")
 async def list_task_templates(
     query: Annotated[TaskTemplateQuery, Query()], runner: UserRunner
-) -> Page[TaskTemplateResponse]:
+) -> TaskTemplatePage:
     return await runner.read(template_queries.list_templates, query)
 
 

@@ -4,7 +4,7 @@ from typing import Annotated, Self
 from pydantic import Field, StringConstraints, model_validator
 
 from crewmark.members.models import MemberKind
-from crewmark.pagination import PageQuery
+from crewmark.pagination import Page, PageQuery
 from crewmark.schemas import ApiModel, Day, Id, RoleTag, Text, Title
 from crewmark.tasks.models import CheckKind, RecurrenceType
 
@@ -89,3 +89,8 @@ class TaskTemplateResponse(ApiModel):
     active: bool
     archived: bool
     created_at: datetime
+
+
+class TaskTemplatePage(Page[TaskTemplateResponse]):
+    # False only at a location that has never had a task, archived and past ones included.
+    has_any_template: bool

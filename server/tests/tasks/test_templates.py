@@ -154,3 +154,13 @@ def test_deactivated_member_leaves_their_templates_unassigned(server, site, staf
         return [template.title for template in list_unassigned_templates(context, site.location_id)]
 
     assert server.write(deactivate_and_list) == ["By name", "By role"]
+
+
+def test_list_tells_a_new_location_from_one_with_only_past_tasks(site, owner, clock):
+    path = f"/task-templates?locationId={site.location_id}"
+    assert read_json(owner.get(path))["hasAnyTemplate"] is False
+
+    create_template(site)
+    clock.advance(days=1)
+
+    assert read_json(owner.get(path))["hasAnyTemplate"] is True
