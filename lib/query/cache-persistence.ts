@@ -55,10 +55,13 @@ function shouldDehydrateQuery({ meta, state }: Query): boolean {
 
 /** Restores the user's cache into `queryClient`, and saves every later change. */
 export async function persistCache(queryClient: QueryClient, storage: UserStorage) {
+  let isStopped = false;
+  // A throttled save can still arrive after `stop`, when the cache may have been deleted.
+  const setItem = (key: string, value: string) => isStopped || storage.setItem(key, value);
   const createOptions = (throttleTime: number) => ({
     queryClient,
     persister: createAsyncStoragePersister({
-      storage,
+      storage: { ...storage, setItem },
       key: CACHE_STORAGE_KEY,
       serialize: serializeCache,
       throttleTime,
@@ -71,8 +74,14 @@ export async function persistCache(queryClient: QueryClient, storage: UserStorag
 
   // The library discards an unreadable cache before it rethrows.
   await persistQueryClientRestore(createOptions(0)).catch(console.warn);
+  const unsubscribe = persistQueryClientSubscribe(createOptions(SAVE_INTERVAL_MS));
+  const saveNow = () => persistQueryClientSave(createOptions(0));
   return {
-    stop: persistQueryClientSubscribe(createOptions(SAVE_INTERVAL_MS)),
-    saveNow: () => persistQueryClientSave(createOptions(0)),
+    saveNow,
+    async saveAndStop() {
+      unsubscribe();
+      await saveNow();
+      isStopped = true;
+    },
   };
 }

@@ -58,8 +58,7 @@ export async function openUserScope(
     isOpen = false;
     unsubscribeFromFocus();
     queue.stop();
-    cache.stop();
-    await cache.saveNow();
+    await cache.saveAndStop();
   }
 
   return {

@@ -17,7 +17,7 @@ export function createUserStorage(userId: string) {
     removeItem: (key: string) => AsyncStorage.removeItem(userPrefix + key),
 
     async setItem(key: string, value: string) {
-      // A throttled save can still arrive after sign-out.
+      // A screen can still save its draft while it unmounts after sign-out.
       if (!isCleared) await AsyncStorage.setItem(userPrefix + key, value);
     },
 
