@@ -89,3 +89,9 @@ def test_a_failed_row_is_highlighted():
     expected = pytest.approx(ROW_STYLES[Emphasis.DANGER].background.rgb(), abs=0.001)
     with pdfplumber.open(BytesIO(render_notes(["warm"], Emphasis.DANGER))) as pdf:
         assert expected in [rect["non_stroking_color"] for rect in pdf.pages[0].rects]
+
+
+def test_characters_outside_the_font_do_not_affect_other_text():
+    [page] = read_pdf_pages(render_notes(["before 🥶 冷 \x07 after"]))
+    assert "before" in page
+    assert "after" in page
