@@ -5,7 +5,6 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { useProfile } from "@/hooks/session/use-profile";
 import { useApi } from "@/hooks/session/use-session";
 import type { Schemas } from "@/lib/api/types";
-import { MINUTE_MS } from "@/lib/time-zone";
 
 import { type NamedLanguage, useTranslationLanguages } from "./use-translation-languages";
 
@@ -48,7 +47,7 @@ export function useRecordTranslation(record: TranslatableRecord): RecordTranslat
     // Offline it must fail and offer Retry, not wait.
     networkMode: "always",
     staleTime: Infinity,
-    gcTime: 10 * MINUTE_MS,
+    gcTime: 0,
     meta: { persistence: "never" },
   });
 
