@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { GeofenceDiagram } from "@/components/geofence/GeofenceDiagram";
 import { Badge } from "@/components/ui/Badge";
@@ -8,10 +8,9 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Text } from "@/components/ui/Text";
 import type { MeasuredSiteCheck } from "@/lib/clock/site-check";
 import { formatDistance } from "@/lib/format";
-import { spacing } from "@/lib/theme";
+import { colors, spacing } from "@/lib/theme";
 
 const DIAGRAM_TO_SCREEN_HEIGHT_RATIO = 0.35;
-const NO_VALUE = "–";
 
 const BADGES = {
   onSite: { tone: "success", icon: "check-circle" },
@@ -40,6 +39,7 @@ export function SitePanel({ locationName, radiusM, siteCheck }: SitePanelProps) 
     typeof reading?.accuracyM === "number"
       ? `± ${formatMeters(reading.accuracyM)}`
       : t("clock.accuracyUnknown");
+  const spinner = !reading && <ActivityIndicator aria-hidden color={colors.control} />;
 
   return (
     <>
@@ -62,14 +62,16 @@ export function SitePanel({ locationName, radiusM, siteCheck }: SitePanelProps) 
           icon="navigation"
           title={t("clock.distance")}
           titleWeight="regular"
-          value={reading ? formatMeters(reading.distanceM) : NO_VALUE}
+          value={reading ? formatMeters(reading.distanceM) : undefined}
+          trailing={spinner}
           emphasizeValue
         />
         <ListRow
           icon="crosshair"
           title={t("clock.accuracy")}
           titleWeight="regular"
-          value={reading ? accuracyText : NO_VALUE}
+          value={reading ? accuracyText : undefined}
+          trailing={spinner}
           emphasizeValue
         />
       </RowGroup>

@@ -68,7 +68,7 @@ export function PinFields({ control }: { control: Control<LocationFormValues> })
         name="coordinates"
         label={t("geofence.coordinates")}
         hint={t("geofence.coordinatesHint")}
-        placeholder="54.6872, 25.2797"
+        placeholder={t("geofence.coordinatesPlaceholder")}
         // The decimal keypad has neither a minus sign nor a space.
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}

@@ -34,7 +34,7 @@ export function ApproveSheet({ shift, onClose }: ApproveSheetProps) {
       title={t(`shifts.review.${textKey}Title`, { ...values })}
       message={t(`shifts.review.${textKey}Message`, { ...values })}
       confirmLabel={t("shifts.review.approve")}
-      onConfirm={() => shift && approveShift.mutateAsync(shift.id)}
+      onConfirm={() => shift && approveShift.mutateAsync(shift)}
       onDone={() => toast.success(t("shifts.review.approved"))}
     />
   );

@@ -8,7 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { IconText } from "@/components/ui/IconText";
 import { ListRow } from "@/components/ui/ListRow";
 import { formatCompactDuration, formatDay } from "@/lib/format";
-import { formatTimeRange, getWorkedSeconds } from "@/lib/shifts/hours";
+import { formatTimeRange, getWorkedSeconds, hasAutomaticFinish } from "@/lib/shifts/hours";
 import type { Shift } from "@/lib/shifts/types";
 import { spacing } from "@/lib/theme";
 import type { Instant } from "@/lib/time-zone";
@@ -27,6 +27,7 @@ type ReviewCardProps = {
 
 export function ReviewCard({ shift, now, timeZone, canApprove, ...handlers }: ReviewCardProps) {
   const { t, i18n } = useTranslation();
+  const suggestsCorrection = hasAutomaticFinish(shift);
   return (
     <Card padding="none" statusBar="warning">
       <ListRow
@@ -49,7 +50,7 @@ export function ReviewCard({ shift, now, timeZone, canApprove, ...handlers }: Re
         <View style={styles.row}>
           {!shift.voided && (
             <Button
-              variant="secondary"
+              variant={suggestsCorrection ? "primary" : "secondary"}
               size="small"
               label={t("shifts.detail.correct")}
               onPress={handlers.onCorrect}
@@ -58,6 +59,7 @@ export function ReviewCard({ shift, now, timeZone, canApprove, ...handlers }: Re
           )}
           {canApprove && (
             <Button
+              variant={suggestsCorrection ? "secondary" : "primary"}
               size="small"
               label={t("shifts.review.approve")}
               onPress={handlers.onApprove}

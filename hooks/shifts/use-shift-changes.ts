@@ -3,6 +3,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useApi } from "@/hooks/session/use-session";
 import { useRequestId } from "@/hooks/use-request-id";
 import type { Schemas } from "@/lib/api/types";
+import type { Shift } from "@/lib/shifts/types";
 
 import { useInvalidateShifts } from "./use-shifts";
 
@@ -48,8 +49,11 @@ export function useEndShift(shiftId: string, action: "clock-out" | "void") {
 
 export function useApproveShift() {
   const api = useApi();
-  return useShiftMutation((shiftId: string) =>
-    api.post("/shifts/{shift_id}/approve", { params: getParams(shiftId) }),
+  return useShiftMutation(({ id, clockInAt, clockOutAt }: Shift) =>
+    api.post("/shifts/{shift_id}/approve", {
+      params: getParams(id),
+      body: { clockInAt, clockOutAt },
+    }),
   );
 }
 

@@ -1,6 +1,6 @@
 import { formatTime } from "../format";
 import type { Instant } from "../time-zone";
-import type { ShiftTimes } from "./types";
+import type { Shift, ShiftTimes } from "./types";
 
 /** How often a running duration is redrawn. */
 export const TIMER_STEP_MS = 5000;
@@ -15,6 +15,11 @@ export function getWorkedSeconds({ clockInAt, clockOutAt }: ShiftTimes, now: Ins
 /** Whether the server closes this open shift, or has closed it while the phone was offline. */
 export function isExpired(shift: ShiftTimes, now: Instant): boolean {
   return getWorkedSeconds(shift, now) >= AUTO_CLOSE_AFTER_SECONDS;
+}
+
+/** Whether the finish is still the automatic one, which is rarely the time to approve. */
+export function hasAutomaticFinish(shift: Pick<Shift, "status" | "corrected">): boolean {
+  return shift.status === "autoClosed" && !shift.corrected;
 }
 
 export function sumWorkedSeconds(shifts: readonly ShiftTimes[], now: Instant): number {

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { signInMember } from "@/tests/support/shifts";
@@ -15,10 +15,8 @@ async function openAttendance() {
 async function pickTime(rowName: RegExp, time: string) {
   const [hour, minute] = time.split(":");
   await press(rowName);
-  fireEvent.press(await screen.findByTestId(`hour-${hour}`));
-  await screen.findByText(new RegExp(`^${hour}:\\d\\d$`));
-  fireEvent.press(screen.getByTestId(`minute-${minute}`));
-  await screen.findByText(time);
+  await fireEventAsync.press(await screen.findByTestId(`hour-${hour}`));
+  await fireEventAsync.press(screen.getByTestId(`minute-${minute}`));
   await press("Done");
   await screen.findByRole("button", { name: time });
 }

@@ -16,6 +16,7 @@ import { useDevicePosition } from "@/hooks/clock/use-device-position";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useMembershipAt } from "@/hooks/shifts/use-shifts";
 import { useIsOnline } from "@/hooks/use-connection";
+import { hasErrorCode } from "@/lib/api/errors";
 import { checkSite } from "@/lib/clock/site-check";
 import { formatTime } from "@/lib/format";
 import { getGeofence } from "@/lib/geofence";
@@ -66,6 +67,8 @@ export function ClockInScreen() {
     });
   }
 
+  // An open shift has its own state, and its error must not outlive that state.
+  const error = hasErrorCode(clockIn.error, "shift_already_open") ? null : clockIn.error;
   const blockerReason = findBlockerReason();
   return (
     <Screen
@@ -77,7 +80,7 @@ export function ClockInScreen() {
           <Button size="large" {...blockerActions[blockerReason]} />
         ) : (
           <>
-            {clockIn.error && <Banner tone="danger" message={describeError(clockIn.error)} />}
+            {error && <Banner tone="danger" message={describeError(error)} />}
             <Button
               size="large"
               icon="log-in"

@@ -17,7 +17,7 @@ import { useSaveShiftNote } from "@/hooks/shifts/use-shift-changes";
 import { useMembershipAt, useShift } from "@/hooks/shifts/use-shifts";
 import { useNow } from "@/hooks/use-now";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import { TIMER_STEP_MS } from "@/lib/shifts/hours";
+import { hasAutomaticFinish, TIMER_STEP_MS } from "@/lib/shifts/hours";
 
 export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string }>) {
   const { t } = useTranslation();
@@ -33,8 +33,14 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string
 
   function renderMainAction() {
     if (shift?.canApprove) {
-      const label = t("shifts.review.approve");
-      return <Button icon="check" label={label} onPress={() => setVisibleSheet("approve")} />;
+      return (
+        <Button
+          variant={hasAutomaticFinish(shift) ? "secondary" : "primary"}
+          icon="check"
+          label={t("shifts.review.approve")}
+          onPress={() => setVisibleSheet("approve")}
+        />
+      );
     }
     if (!shift?.needsReview || shift.membershipId !== membershipId) return null;
     const label = t(shift.memberNote ? "shifts.note.replace" : "shifts.note.add");

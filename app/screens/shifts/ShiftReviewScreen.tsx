@@ -27,7 +27,8 @@ export function ShiftReviewScreen() {
   const now = useNow();
   const query = useReviewQueue();
   const refreshProps = usePullToRefresh(query.refetch);
-  const [shiftToApprove, setShiftToApprove] = useState<Shift | null>(null);
+  const [approvalShiftId, setApprovalShiftId] = useState<string | null>(null);
+  const shiftToApprove = query.data?.find(({ id }) => id === approvalShiftId) ?? null;
   useRefetchOnFocus(query);
 
   function renderCard({ item: shift }: { item: Shift }) {
@@ -40,7 +41,7 @@ export function ShiftReviewScreen() {
           canApprove={isOwner || shift.membershipId !== membershipId}
           onOpen={() => navigation.navigate("ShiftDetail", { shiftId: shift.id })}
           onCorrect={() => navigation.navigate("CorrectShift", { shiftId: shift.id })}
-          onApprove={() => setShiftToApprove(shift)}
+          onApprove={() => setApprovalShiftId(shift.id)}
         />
       </View>
     );
@@ -74,7 +75,7 @@ export function ShiftReviewScreen() {
           )
         }
       </QueryBoundary>
-      <ApproveSheet shift={shiftToApprove} onClose={() => setShiftToApprove(null)} />
+      <ApproveSheet shift={shiftToApprove} onClose={() => setApprovalShiftId(null)} />
     </Screen>
   );
 }

@@ -128,6 +128,7 @@ export const errors = {
   shift_too_long: "A shift can't be longer than 24 hours.",
   shift_overlap: "This person already has a shift at that time, here or at another location.",
   shift_unchanged: "Change the start or the finish first.",
+  shift_changed: "This shift's times have just changed. Check them before you approve.",
   shift_voided: "This shift was voided and can't be changed.",
   shift_already_closed: "This shift has already ended.",
   shift_not_flagged: "This shift has already been reviewed.",

@@ -134,6 +134,7 @@ export const errors: LithuanianCatalog<typeof english.errors> = {
   shift_too_long: "Pamaina negali būti ilgesnė nei 24 valandos.",
   shift_overlap: "Šis žmogus tuo metu jau turi pamainą šiame arba kitame padalinyje.",
   shift_unchanged: "Pirmiausia pakeiskite pradžios arba pabaigos laiką.",
+  shift_changed: "Šios pamainos laikas ką tik pasikeitė. Prieš tvirtindami jį patikrinkite.",
   shift_voided: "Ši pamaina anuliuota, jos keisti negalima.",
   shift_already_closed: "Ši pamaina jau baigta.",
   shift_not_flagged: "Ši pamaina jau peržiūrėta.",

@@ -48,8 +48,8 @@ def close_if_expired(context: TransactionContext, shift: Shift) -> None:
     """Close a forgotten shift at its limit, however much later this runs."""
     if not is_expired(context, shift):
         return
-    close_shift(shift, shift.clock_in_at + AUTO_CLOSE_AFTER)
     shift.status = ShiftStatus.AUTO_CLOSED
+    shift.clock_out_at = shift.clock_in_at + AUTO_CLOSE_AFTER
     add_flag(shift, ShiftFlag.AUTO_CLOSED)
     manager_ids = [manager.id for manager in list_managers(context, shift.location_id)]
     content = NotificationContent(

@@ -16,7 +16,13 @@ from crewmark.notifications.outbox import notify_members
 from crewmark.shifts.access import can_review, get_shift_and_caller
 from crewmark.shifts.closing import add_flag, close_if_expired, close_shift, update_long_flag
 from crewmark.shifts.models import Shift, ShiftEvent, ShiftEventKind, ShiftFlag, ShiftStatus
-from crewmark.shifts.schemas import ShiftChange, ShiftCorrection, ShiftCreate, ShiftResponse
+from crewmark.shifts.schemas import (
+    ShiftApproval,
+    ShiftChange,
+    ShiftCorrection,
+    ShiftCreate,
+    ShiftResponse,
+)
 from crewmark.shifts.validation import validate_times
 
 MAX_EVENT_COUNT = 100
@@ -180,10 +186,17 @@ def void_shift(context: RequestContext, shift_id: str, request: ShiftChange) -> 
     return change_shift(context, shift_id, request, apply_void)
 
 
-def approve_shift(context: RequestContext, shift_id: str) -> ShiftResponse:
+def approve_shift(
+    context: RequestContext, shift_id: str, request: ShiftApproval | None
+) -> ShiftResponse:
     shift, editor = get_managed_shift(context, shift_id)
     if not can_review(editor, shift):
         raise ForbiddenError("A manager cannot approve their own shift.", "shift_self_approval")
+    if request and (request.clock_in_at, request.clock_out_at) != (
+        shift.clock_in_at,
+        shift.clock_out_at,
+    ):
+        raise ConflictError("shift_changed", "clockInAt or clockOutAt has changed.")
     if shift.needs_review:
         shift.needs_review = False
         event = ShiftEvent(kind=ShiftEventKind.APPROVED, **context.creation_fields)

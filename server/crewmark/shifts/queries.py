@@ -26,7 +26,7 @@ from crewmark.shifts.schemas import (
     WeekHoursResponse,
 )
 
-# Rows validate faster than ORM objects.
+# Rows load faster than ORM objects.
 LOCATION_SHIFTS = select(*(getattr(Shift, field) for field in ShiftResponse.model_fields)).where(
     Shift.location_id == bindparam("location_id")
 )
@@ -47,15 +47,20 @@ EVENTS_QUERY = (
 )
 
 
+def build_response(row: object) -> ShiftResponse:
+    # Looking up each camelCase alias on the row first is slow, and never finds one.
+    return ShiftResponse.model_validate(row, by_alias=False, by_name=True)
+
+
 def build_sorted_responses(rows: Iterable[object]) -> list[ShiftResponse]:
-    return sorted(map(ShiftResponse.model_validate, rows), key=lambda shift: shift.clock_in_at)
+    return sorted(map(build_response, rows), key=lambda shift: shift.clock_in_at)
 
 
 def fetch_shift_page(
     context: RequestContext, statement: Select[Shift], query: PageQuery
 ) -> Page[ShiftResponse]:
     shifts, next_cursor = fetch_newest_page(context.session, statement, Shift.clock_in_at, query)
-    return Page(items=list(map(ShiftResponse.model_validate, shifts)), next_cursor=next_cursor)
+    return Page(items=list(map(build_response, shifts)), next_cursor=next_cursor)
 
 
 def get_current_shift(context: RequestContext, location_id: str) -> CurrentShiftResponse:
@@ -63,7 +68,7 @@ def get_current_shift(context: RequestContext, location_id: str) -> CurrentShift
     shift = find_open_shift(context, member.business_id, context.user.id)
     if not shift or is_expired(context, shift):
         return CurrentShiftResponse(shift=None)
-    return CurrentShiftResponse(shift=ShiftResponse.model_validate(shift))
+    return CurrentShiftResponse(shift=build_response(shift))
 
 
 def list_shifts(context: RequestContext, query: ShiftListQuery) -> Page[ShiftResponse]:
@@ -101,9 +106,7 @@ def get_attendance(context: RequestContext, query: LocationDayQuery) -> Attendan
         open_shifts=[shift for shift in open_shifts if day in (today, shift.business_day)],
         finished_shifts=[shift for shift in day_shifts if shift.clock_out_at],
         review_count=get_shift_counts(context, [query.location_id])[query.location_id].review_count,
-        latest_review_shift=(
-            ShiftResponse.model_validate(latest_review_row) if latest_review_row else None
-        ),
+        latest_review_shift=(build_response(latest_review_row) if latest_review_row else None),
     )
 
 

@@ -12,6 +12,7 @@ from crewmark.shifts.schemas import (
     CurrentShiftResponse,
     LocationDayQuery,
     ReviewQueueQuery,
+    ShiftApproval,
     ShiftChange,
     ShiftCorrection,
     ShiftCreate,
@@ -97,8 +98,10 @@ async def void_shift(shift_id: Id, body: ShiftChange, runner: UserRunner) -> Shi
 
 
 @router.post("/{shift_id}/approve")
-async def approve_shift(shift_id: Id, runner: UserRunner) -> ShiftResponse:
-    return await runner.write(editing.approve_shift, shift_id)
+async def approve_shift(
+    shift_id: Id, runner: UserRunner, body: ShiftApproval | None = None
+) -> ShiftResponse:
+    return await runner.write(editing.approve_shift, shift_id, body)
 
 
 @router.put("/{shift_id}/note")

@@ -50,6 +50,13 @@ class ShiftCorrection(ShiftChange):
     clock_out_at: Instant | None = None
 
 
+class ShiftApproval(ApiModel):
+    """The times that the manager saw. The approval is refused if they have changed since."""
+
+    clock_in_at: Instant
+    clock_out_at: Instant | None
+
+
 class ShiftNoteUpdate(ApiModel):
     text: Reason
 

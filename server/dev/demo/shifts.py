@@ -147,7 +147,7 @@ def seed_shifts(demo: Demo) -> None:
             if iso_weekday not in entry.iso_weekdays or is_forgotten_shift:
                 continue
             shift_id = seeder.add_shift(entry, days_ago, max_delay_minutes=9)
-            if shift_id and (entry.person, iso_weekday) == (RUTA, 4):
+            if shift_id and (entry.person, iso_weekday) == (RUTA, 4) and days_ago <= 7:
                 seeder.correct_start(shift_id, days_ago)
     seeder.add_forgotten_shift()
     for entry in TODAY_ROTA:

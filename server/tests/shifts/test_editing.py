@@ -149,6 +149,15 @@ def test_approval_is_recorded_once(manager, auto_closed_shift):
     assert [event["kind"] for event in shift["events"]] == ["approved"]
 
 
+def test_approval_of_times_that_have_changed_is_refused(owner, manager):
+    seen_shift = create_manual_shift(manager, manager)
+    latest_shift = read_json(send_correction(manager, seen_shift, clockOutAt=get_instant(-13)))
+    path = f"/shifts/{seen_shift['id']}/approve"
+
+    assert read_error(owner.post(path, json=seen_shift)) == (409, "shift_changed")
+    assert not read_json(owner.post(path, json=latest_shift))["needsReview"]
+
+
 def test_staff_cannot_change_their_own_shift(staff, auto_closed_shift):
     responses = [
         send_correction(staff, auto_closed_shift, clockOutAt=get_instant(8)),

@@ -4,6 +4,7 @@ import type { TFunction } from "i18next";
 import { addMember, createUnpinnedBusiness, signInMember } from "@/tests/support/shifts";
 
 import { expect, test } from "../support";
+import { pickLocation } from "../support/navigation";
 
 const STAFF = "staff@example.com";
 const OLD_TOWN = { location: "Old Town café" };
@@ -104,9 +105,9 @@ for (const [name, locationName] of Object.entries({
   here: "Old Town café",
   elsewhere: "Riverside kiosk",
 })) {
-  test(`Clock in when already in ${name}`, async ({ page, t, server, signIn, capture }) => {
+  test(`Clock in when already on shift ${name}`, async ({ page, t, server, signIn, capture }) => {
     await signIn("owner@example.com");
-    await page.getByText(OLD_TOWN.location).click();
+    await pickLocation(page);
     await openClockIn(page, t);
     await (await signInMember(server, "owner@example.com", locationName)).clockIn();
     await clickButton(page, t("clock.clockIn"));

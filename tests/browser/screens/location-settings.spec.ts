@@ -4,12 +4,12 @@ import type { TFunction } from "i18next";
 import { createUnpinnedBusiness } from "@/tests/support/shifts";
 
 import { expect, test } from "../support";
+import { openFromMore, pickLocation } from "../support/navigation";
 
 const OWNER = "nida@example.com";
 
 async function openSettings(page: Page, t: TFunction) {
-  await page.getByRole("tab").last().click();
-  await page.getByRole("button", { name: t("geofence.title") }).click();
+  await openFromMore(page, t, "locationSettings");
   await expect(page.getByText(t("geofence.coordinates"), { exact: true })).toBeVisible();
 }
 
@@ -33,7 +33,7 @@ test("A new owner sets the pin", async ({ page, t, server, signIn, device, captu
 
 test("The diagram replaces a missing map", async ({ page, t, signIn, capture }) => {
   await signIn("owner@example.com", { hasMap: false });
-  await page.getByText("Old Town café").click();
+  await pickLocation(page);
   await openSettings(page, t);
   await capture("location-settings/no-map");
 });

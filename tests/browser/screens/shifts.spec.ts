@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { expect, test } from "../support";
+import { openFromMore, openTab } from "../support/navigation";
 
 const MANAGER = "manager@example.com";
 
@@ -10,7 +11,7 @@ const expectText = (page: Page, text: string) => expect(page.getByText(text).las
 
 test("Attendance and a shift", async ({ page, t, signIn, network, capture }) => {
   await signIn(MANAGER);
-  await page.getByRole("tab", { name: t("team.title") }).click();
+  await openTab(page, t("team.title"));
   await expectText(page, t("shifts.attendance.onShiftNow"));
   await capture("shifts/attendance");
 
@@ -43,7 +44,7 @@ test("Attendance before anyone is in", async ({ page, t, server, signIn, capture
   await server.setClock("2027-01-12T03:00:00Z");
   await server.runJobs();
   await signIn(MANAGER);
-  await page.getByRole("tab", { name: t("team.title") }).click();
+  await openTab(page, t("team.title"));
   await expectText(page, t("shifts.attendance.emptyTodayTitle"));
   await capture("shifts/attendance-empty");
 
@@ -54,7 +55,7 @@ test("Attendance before anyone is in", async ({ page, t, server, signIn, capture
 
 test("Reviewing a shift", async ({ page, t, signIn, capture }) => {
   await signIn(MANAGER);
-  await page.getByRole("tab", { name: t("team.title") }).click();
+  await openTab(page, t("team.title"));
   await clickButton(page, t("shifts.attendance.reviewCount", { count: 1 }));
   await expectText(page, t("shifts.review.explanation"));
   await clickButton(page, /Tomas/);
@@ -83,7 +84,7 @@ test("Reviewing a shift", async ({ page, t, signIn, capture }) => {
 
 test("Adding a shift", async ({ page, t, signIn, capture }) => {
   await signIn(MANAGER);
-  await page.getByRole("tab", { name: t("team.title") }).click();
+  await openTab(page, t("team.title"));
   await clickButton(page, t("shifts.editor.addTitle"));
   await clickButton(page, t("shifts.editor.save"));
   await expectText(page, t("shifts.editor.memberRequired"));
@@ -100,8 +101,7 @@ test("Adding a shift", async ({ page, t, signIn, capture }) => {
 test("My hours", async ({ page, t, signIn, capture }) => {
   for (const name of ["staff", "tomas"]) {
     await signIn(`${name}@example.com`);
-    await page.getByRole("tab").last().click();
-    await clickButton(page, t("shifts.myHours.title"));
+    await openFromMore(page, t, "myHours");
     if (name === "staff") {
       await expectText(page, t("shifts.myHours.emptyTitle"));
       await capture("shifts/my-hours-empty");
