@@ -1,14 +1,21 @@
 """What a service function receives: its transaction, the time and the caller."""
 
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
+from functools import cache
+from typing import Any, TypeVar
 
+from sqlalchemy import CursorResult, Executable, Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from crewmark.business_day import BusinessCalendar
 from crewmark.members.models import Role
 from crewmark.notifications.messages import PushMessage
-from crewmark.orm import Base
+from crewmark.orm import Base, Record
+
+RecordT = TypeVar("RecordT", bound=Record)
+StatementParameters = Mapping[str, Any] | Sequence[Mapping[str, Any]]
 
 
 @dataclass(frozen=True)
@@ -44,6 +51,11 @@ class CurrentUser:
         return self.name or self.email.partition("@")[0]
 
 
+@cache
+def build_id_query(model: type[Record]) -> Select[Any]:
+    return select(model).where(model.id == bindparam("id"))
+
+
 @dataclass
 class TransactionContext:
     session: Session
@@ -55,6 +67,27 @@ class TransactionContext:
         """Insert at once, so that defaults are filled in and later rows can reference it."""
         self.session.add(record)
         self.session.flush()
+
+    def find_record(self, model: type[RecordT], record_id: str) -> RecordT | None:
+        """Load by id. `Session.get` builds its statement on every call, at twice the cost."""
+        record: RecordT | None = self.session.scalar(build_id_query(model), {"id": record_id})
+        return record
+
+    def execute(
+        self, statement: Executable, parameters: StatementParameters
+    ) -> CursorResult[*tuple[Any, ...]]:
+        """Run a statement that returns no ORM objects, without the ORM's cost per call."""
+        if self.session.autoflush:
+            self.session.flush()
+        return self.session.connection().execute(statement, parameters)
+
+    def fetch_dicts(
+        self, statement: Executable, parameters: StatementParameters
+    ) -> list[dict[str, Any]]:
+        """Return rows as dicts, which Pydantic reads several times faster than a Row."""
+        result = self.execute(statement, parameters)
+        columns = list(result.keys())
+        return [dict(zip(columns, row, strict=True)) for row in result.all()]
 
 
 @dataclass

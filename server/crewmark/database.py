@@ -6,6 +6,7 @@ from pathlib import Path
 from typing import TypeVar
 
 from anyio import CapacityLimiter, to_thread
+from pydantic_core import from_json
 from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import Session
@@ -23,7 +24,10 @@ RETRYABLE_SQL_STATES = ("40001", "40P01", "23505")
 def create_sqlite_engine(url: URL, begin_statement: str) -> Engine:
     Path(str(url.database)).parent.mkdir(parents=True, exist_ok=True)
     engine = create_engine(
-        url, hide_parameters=True, connect_args={"timeout": LOCK_TIMEOUT_SECONDS}
+        url,
+        hide_parameters=True,
+        json_deserializer=from_json,
+        connect_args={"timeout": LOCK_TIMEOUT_SECONDS},
     )
 
     @event.listens_for(engine, "connect")

@@ -17,7 +17,7 @@ def find_replayed_record(
 
     The caller must still check that the user may see the returned record.
     """
-    record = context.session.get(model, record_id)
+    record = context.find_record(model, record_id)
     if record and record.created_by_user_id != context.user.id:
         raise ConflictError("id_conflict", f"id {record_id} belongs to another record.")
     return record

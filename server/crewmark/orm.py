@@ -77,8 +77,11 @@ class ClientRecord(Record):
     created_at: Mapped[datetime]
 
 
-# Deleting a business deletes every row below it through these cascades.
+# Deleting a business deletes every row below it through these cascades. Every foreign key must
+# be the first column of an index, or each deleted row causes a scan of the referencing table.
 LocationId = Annotated[str, mapped_column(ForeignKey("locations.id", ondelete="CASCADE"))]
-MembershipId = Annotated[str, mapped_column(ForeignKey("memberships.id", ondelete="CASCADE"))]
+MembershipId = Annotated[
+    str, mapped_column(ForeignKey("memberships.id", ondelete="CASCADE"), index=True)
+]
 TaskInstanceId = Annotated[str, mapped_column(ForeignKey("task_instances.id", ondelete="CASCADE"))]
 UserId = Annotated[str, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]

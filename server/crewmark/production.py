@@ -1,5 +1,7 @@
 """Assembles the server from the environment and the real integrations."""
 
+import gc
+
 import structlog
 from fastapi import FastAPI
 
@@ -37,4 +39,7 @@ def create_production_app() -> FastAPI:
         translator=create_translator(settings),
         transcriber=create_transcriber(settings),
     )
-    return create_app(runtime)
+    app = create_app(runtime)
+    # Otherwise every full collection traverses the imported modules, and stalls all requests.
+    gc.freeze()
+    return app

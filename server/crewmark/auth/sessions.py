@@ -1,6 +1,7 @@
 """Revocable sessions. A token is a signed JWT that carries its session's random key."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from hashlib import sha256
 from secrets import token_urlsafe
 
@@ -56,7 +57,10 @@ def encode_token(session_key: str, expires_at: datetime, secret_key: SecretStr) 
     return jwt.encode(claims, secret_key.get_secret_value(), TOKEN_ALGORITHM)
 
 
-def decode_session_key(token: str, secret_key: SecretStr, now: datetime) -> str:
+# Only the signature check is cached. Expiry and revocation are checked on every request.
+@lru_cache(maxsize=4096)
+def verify_token(token: str, secret_key: SecretStr) -> tuple[str, int]:
+    """Return the session key and the expiry timestamp of a correctly signed token."""
     try:
         # PyJWT would compare `exp` with the system clock instead of the injected one.
         claims = jwt.decode(
@@ -67,9 +71,14 @@ def decode_session_key(token: str, secret_key: SecretStr, now: datetime) -> str:
         )
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error
-    if claims["exp"] <= now.timestamp():
+    return claims["sid"], claims["exp"]
+
+
+def decode_session_key(token: str, secret_key: SecretStr, now: datetime) -> str:
+    session_key, expiry_timestamp = verify_token(token, secret_key)
+    if expiry_timestamp <= now.timestamp():
         raise InvalidSessionError
-    return str(claims["sid"])
+    return session_key
 
 
 def decode_token(token: str, secret_key: SecretStr, now: datetime) -> str:
@@ -101,7 +110,7 @@ def revoke_session(context: RequestContext) -> None:
 
 
 def load_current_user(session: Session, session_id: str) -> CurrentUser:
-    rows = session.execute(CURRENT_USER_QUERY, {"session_id": session_id}).all()
+    rows = session.connection().execute(CURRENT_USER_QUERY, {"session_id": session_id}).all()
     if not rows:
         raise InvalidSessionError
     members = {

@@ -25,7 +25,7 @@ class Business(ClientRecord):
     __tablename__ = "businesses"
 
     name: Mapped[str]
-    owner_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
+    owner_id: Mapped[str] = mapped_column(ForeignKey("users.id"), index=True)
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
     staff_limit: Mapped[int] = mapped_column(default=FREE_STAFF_LIMIT)
     enabled_modules: Mapped[list[str]] = mapped_column(default=list)

@@ -8,6 +8,10 @@ from crewmark.errors import NotFoundError
 from crewmark.notifications.outbox import mark_task_notifications_read
 from crewmark.tasks.visibility import require_task
 
+PARTICIPANT_QUERY = select(ThreadParticipant).where(
+    ThreadParticipant.task_id == bindparam("task_id"),
+    ThreadParticipant.membership_id == bindparam("membership_id"),
+)
 UNREAD_QUERY = (
     select(Comment.id)
     .where(
@@ -23,7 +27,9 @@ UNREAD_QUERY = (
 def get_or_create_participant(
     context: TransactionContext, task_id: str, membership_id: str
 ) -> ThreadParticipant:
-    participant = context.session.get(ThreadParticipant, (task_id, membership_id))
+    participant = context.session.scalar(
+        PARTICIPANT_QUERY, {"task_id": task_id, "membership_id": membership_id}
+    )
     if not participant:
         participant = ThreadParticipant(task_id=task_id, membership_id=membership_id)
         context.insert(participant)

@@ -66,7 +66,7 @@ class Recipients:
 def load_recipients(
     context: TransactionContext, task: TaskInstance, roster: Sequence[RosterEntry], author_id: str
 ) -> Recipients:
-    participants = context.session.execute(PARTICIPANT_QUERY, {"task_id": task.id}).all()
+    participants = context.execute(PARTICIPANT_QUERY, {"task_id": task.id}).all()
     return Recipients(
         viewers=[viewer for viewer in list_task_viewers(task, roster) if viewer.id != author_id],
         follower_ids={

@@ -28,7 +28,6 @@ COUNT_UPDATE = (
     .where(CommentThread.task_id == bindparam("id"))
     .values(comment_count=CommentThread.comment_count + bindparam("change"))
     .returning(CommentThread.task_id)
-    .execution_options(synchronize_session=False)
 )
 
 
@@ -151,5 +150,5 @@ def apply_content(comment: Comment, body: CommentUpdate, viewers: Sequence[Roste
 
 
 def change_comment_count(context: RequestContext, task_id: str, change: int) -> None:
-    if not context.session.scalar(COUNT_UPDATE, {"id": task_id, "change": change}):
+    if not context.execute(COUNT_UPDATE, {"id": task_id, "change": change}).scalar():
         context.insert(CommentThread(task_id=task_id, comment_count=change))

@@ -74,11 +74,11 @@ PARTICIPANT_QUERY = (
 def get_thread_page(context: RequestContext, task_id: str, query: CommentPageQuery) -> ThreadPage:
     task, member = require_task(context, task_id)
     before = int(query.cursor) if query.cursor else task.revision + 1
-    rows = context.session.execute(
+    rows = context.fetch_dicts(
         PAGE_QUERY, {"task_id": task.id, "before": before, "limit": query.limit + 1}
-    ).all()
+    )
     comments = rows[: query.limit][::-1]
-    after = comments[0].sequence if len(rows) > query.limit else 0
+    after = comments[0]["sequence"] if len(rows) > query.limit else 0
     events = list_events(context, task.id, after, before)
     changes = build_changes(context, task, member, comments, events)
     return ThreadPage(**dict(changes), next_cursor=str(after) if after else None)
@@ -91,9 +91,9 @@ def get_thread_changes(context: RequestContext, task_id: str, since: int) -> Thr
     if not 0 < task.revision - since <= MAX_REVISION_GAP:
         message = f"since {since} is not within {MAX_REVISION_GAP} of revision {task.revision}."
         raise ConflictError("revision_expired", message)
-    rows = context.session.execute(CHANGES_QUERY, {"task_id": task.id, "since": since})
+    rows = context.fetch_dicts(CHANGES_QUERY, {"task_id": task.id, "since": since})
     # Sorted here: ORDER BY would make SQLite prefer the sequence index and read the whole thread.
-    comments = sorted(rows, key=lambda row: row.sequence)
+    comments = sorted(rows, key=lambda row: row["sequence"])
     events = list_events(context, task.id, since, task.revision + 1)
     return build_changes(context, task, member, comments, events)
 
@@ -102,7 +102,7 @@ def list_events(
     context: RequestContext, task_id: str, after: int, before: int
 ) -> list[TimelineEvent]:
     parameters = {"task_id": task_id, "after": after, "before": before}
-    rows = context.session.execute(EVENT_QUERY, parameters).all()
+    rows = context.fetch_dicts(EVENT_QUERY, parameters)
     return [TimelineEvent.model_validate(row) for row in reversed(rows)]
 
 
@@ -113,12 +113,12 @@ def build_changes(
     comments: Sequence[CommentRow],
     events: list[TimelineEvent],
 ) -> ThreadChanges:
-    participants = context.session.execute(PARTICIPANT_QUERY, {"task_id": task.id}).all()
+    participants = context.execute(PARTICIPANT_QUERY, {"task_id": task.id}).all()
     return ThreadChanges(
         items=build_comment_responses(context, comments),
         events=events,
         revision=task.revision,
-        comment_count=context.session.scalar(COUNT_QUERY, {"task_id": task.id}) or 0,
+        comment_count=context.execute(COUNT_QUERY, {"task_id": task.id}).scalar() or 0,
         readers=[ThreadReader.model_validate(row) for row in participants if row.read_sequence],
         pinned=list_pinned_comments(context, task) if task.is_recurring else [],
         muted=any(row.is_muted for row in participants if row.id == member.id),
@@ -126,7 +126,7 @@ def build_changes(
 
 
 def list_pinned_comments(context: RequestContext, task: TaskInstance) -> list[CommentResponse]:
-    rows = context.session.execute(PINNED_QUERY, get_handover_parameters(task)).all()
+    rows = context.fetch_dicts(PINNED_QUERY, get_handover_parameters(task))
     comments = build_comment_responses(context, rows[::-1])
     # The caller may not be able to see the previous instance, which the quote belongs to.
     return [comment.model_copy(update={"reply_to": None}) for comment in comments]

@@ -20,7 +20,7 @@ class TempLog(ClientRecord):
     )
 
     location_id: Mapped[LocationId]
-    equipment_id: Mapped[MembershipId]
+    equipment_id: Mapped[MembershipId] = mapped_column(index=False)
     business_day: Mapped[date]
     value_c: Mapped[float]
     # The unit's limits when the server received the reading.
@@ -41,7 +41,7 @@ class CheckLog(Record):
 
     __tablename__ = "check_logs"
 
-    location_id: Mapped[LocationId]
+    location_id: Mapped[LocationId] = mapped_column(index=True)
     kind: Mapped[CheckKind]
     task_instance_id: Mapped[TaskInstanceId] = mapped_column(index=True)
     signed_by: Mapped[MembershipId]

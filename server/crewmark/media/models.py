@@ -27,7 +27,7 @@ class Media(Base):
         ForeignKey("locations.id", ondelete="SET NULL"), index=True
     )
     uploader_id: Mapped[str | None] = mapped_column(
-        ForeignKey("memberships.id", ondelete="SET NULL")
+        ForeignKey("memberships.id", ondelete="SET NULL"), index=True
     )
     # Null while the file is attached to a record.
     expires_at: Mapped[datetime | None] = mapped_column(index=True)

@@ -14,5 +14,5 @@ def get_display_names(
     context: TransactionContext, membership_ids: Iterable[str | None]
 ) -> dict[str, str]:
     """Return the names by membership id in one query, inactive members included."""
-    rows = context.session.execute(NAMES_QUERY, {"ids": list(set(filter(None, membership_ids)))})
-    return {row.id: row.display_name for row in rows}
+    rows = context.execute(NAMES_QUERY, {"ids": list(set(filter(None, membership_ids)))})
+    return {row.id: row.display_name for row in rows.all()}

@@ -41,8 +41,8 @@ def get_role_tag_keys(role_tags: Iterable[str]) -> set[str]:
 
 def list_roster(context: TransactionContext, location_id: str) -> list[RosterEntry]:
     """Return the active people, robots and equipment, in the order they joined."""
-    rows = context.session.execute(ROSTER_QUERY, {"location_id": location_id})
-    return [RosterEntry(*row) for row in rows]
+    rows = context.execute(ROSTER_QUERY, {"location_id": location_id})
+    return [RosterEntry(*row) for row in rows.all()]
 
 
 def list_managers(context: TransactionContext, location_id: str) -> list[RosterEntry]:

@@ -32,7 +32,7 @@ class Notification(Record):
     __table_args__ = (Index(None, "user_id", "created_at"), Index(None, "user_id", "read_at"))
 
     user_id: Mapped[UserId]
-    location_id: Mapped[LocationId]
+    location_id: Mapped[LocationId] = mapped_column(index=True)
     kind: Mapped[NotificationKind]
     actor_name: Mapped[str]
     subject: Mapped[str]

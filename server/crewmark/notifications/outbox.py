@@ -26,6 +26,7 @@ RECIPIENT_QUERY = (
     .join_from(Membership, User)
     .where(Membership.id.in_(bindparam("membership_ids", expanding=True)), Membership.active)
 )
+NOTIFICATION_INSERT = insert(Notification)
 
 
 @dataclass(frozen=True)
@@ -52,9 +53,9 @@ def create_notifications(context: TransactionContext, deliveries: Sequence[Deliv
     if not deliveries:
         return
     deliveries_by_member_id = {delivery.membership_id: delivery for delivery in deliveries}
-    users = context.session.execute(
+    users = context.execute(
         RECIPIENT_QUERY, {"membership_ids": list(deliveries_by_member_id)}
-    )
+    ).all()
     rows = []
     for user in users:
         delivery = deliveries_by_member_id[user.membership_id]
@@ -92,7 +93,7 @@ def create_notifications(context: TransactionContext, deliveries: Sequence[Deliv
                 )
             )
     if rows:
-        context.session.execute(insert(Notification), rows)
+        context.execute(NOTIFICATION_INSERT, rows)
 
 
 def build_push_data(notification_id: str, content: NotificationContent) -> dict[str, str]:

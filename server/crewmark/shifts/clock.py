@@ -26,7 +26,7 @@ GEOFENCE_QUERY = select(Location.lat, Location.lng, Location.radius_m).where(
 
 
 def check_position(context: RequestContext, location_id: str, position: Position) -> GeofenceResult:
-    geofence = context.session.execute(GEOFENCE_QUERY, {"location_id": location_id}).one()
+    geofence = context.execute(GEOFENCE_QUERY, {"location_id": location_id}).one()
     return evaluate_position(geofence, position)
 
 

@@ -56,7 +56,7 @@ def get_on_shift_member_ids(context: TransactionContext, location_id: str) -> se
         "location_id": location_id,
         "earliest_clock_in_at": context.now - AUTO_CLOSE_AFTER,
     }
-    return set(context.session.scalars(ON_SHIFT_QUERY, parameters))
+    return set(context.execute(ON_SHIFT_QUERY, parameters).scalars())
 
 
 def get_shift_counts(

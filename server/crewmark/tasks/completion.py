@@ -32,7 +32,7 @@ def is_replayed_action(
     kind: TaskEventKind,
     event_id: str,
 ) -> bool:
-    event = context.session.get(TaskEvent, event_id)
+    event = context.find_record(TaskEvent, event_id)
     if event and (event.task_id, event.actor_id, event.kind) != (task.id, member.id, kind):
         require_unfinished(context, task)
         raise ConflictError("id_conflict", f"id {event_id} belongs to another record.")
@@ -59,7 +59,7 @@ def require_completable(context: RequestContext, member: CurrentMember, task: Ta
 
 def claim_completion(context: RequestContext, task: TaskInstance) -> None:
     """A conditional update, so that the database itself allows one winner."""
-    result = context.session.connection().execute(CLAIM_COMPLETION, {"task_id": task.id})
+    result = context.execute(CLAIM_COMPLETION, {"task_id": task.id})
     if result.rowcount == 0:
         context.session.refresh(task)
         require_unfinished(context, task)

@@ -64,9 +64,7 @@ def fetch_tasks(
     parameters: Mapping[str, object],
 ) -> list[TaskResponse]:
     """Run a statement derived from TASK_QUERY, and keep the tasks that `member` may see."""
-    result = context.session.connection().execute(statement, {"reader_id": member.id, **parameters})
-    columns = list(result.keys())
-    tasks = [dict(zip(columns, row, strict=True)) for row in result.all()]
+    tasks = context.fetch_dicts(statement, {"reader_id": member.id, **parameters})
     machine_ids = {
         task["assignee_id"]
         for task in tasks
@@ -94,7 +92,6 @@ def fetch_tasks(
 def build_task_response(
     context: RequestContext, member: CurrentMember, task: TaskInstance
 ) -> TaskResponse:
-    context.session.flush()
     return fetch_tasks(context, member, ONE_TASK_QUERY, {"task_id": task.id})[0]
 
 
@@ -109,6 +106,6 @@ def list_day_tasks(context: RequestContext, query: TaskDayQuery) -> TaskDayRespo
     parameters = {"location_id": query.location_id, "day": day}
     return TaskDayResponse(
         business_day=day,
-        closed_reason=context.session.connection().scalar(CLOSED_REASON_QUERY, parameters),
+        closed_reason=context.execute(CLOSED_REASON_QUERY, parameters).scalar(),
         items=fetch_tasks(context, member, DAY_QUERY, parameters),
     )

@@ -81,7 +81,7 @@ def can_see_task(context: TransactionContext, member: CurrentMember, task: TaskC
 
 def require_task(context: RequestContext, task_id: str) -> tuple[TaskInstance, CurrentMember]:
     """Return a task that the caller may see, and the caller's membership at its location."""
-    task = context.session.get(TaskInstance, task_id)
+    task = context.find_record(TaskInstance, task_id)
     member = context.user.members_by_location_id.get(task.location_id) if task else None
     if not task or not member or not can_see_task(context, member, task):
         raise NotFoundError("Task")

@@ -74,6 +74,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_businesses_owner_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
     )
+    with op.batch_alter_table("businesses", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_businesses_owner_id"), ["owner_id"], unique=False)
+
     op.create_table(
         "devices",
         sa.Column("token", sa.Text(), nullable=False),
@@ -225,6 +228,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("location_id", "business_day", name=op.f("pk_closed_days")),
     )
+    with op.batch_alter_table("closed_days", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_closed_days_closed_by"), ["closed_by"], unique=False)
+
     op.create_table(
         "invites",
         sa.Column("id", sa.Text(), nullable=False),
@@ -273,6 +279,10 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("invites", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_invites_accepted_by_id"), ["accepted_by_id"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_invites_inviter_id"), ["inviter_id"], unique=False)
+        batch_op.create_index(
             batch_op.f("ix_invites_location_id_status_expires_at"),
             ["location_id", "status", "expires_at"],
             unique=False,
@@ -309,6 +319,7 @@ def upgrade() -> None:
     with op.batch_alter_table("media", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_media_expires_at"), ["expires_at"], unique=False)
         batch_op.create_index(batch_op.f("ix_media_location_id"), ["location_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_media_uploader_id"), ["uploader_id"], unique=False)
 
     op.create_table(
         "procedure_imports",
@@ -357,6 +368,9 @@ def upgrade() -> None:
         )
         batch_op.create_index(
             batch_op.f("ix_procedure_imports_location_id"), ["location_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_procedure_imports_member_id"), ["member_id"], unique=False
         )
 
     op.create_table(
@@ -418,6 +432,7 @@ def upgrade() -> None:
             ["location_id", "updated_at", "id"],
             unique=False,
         )
+        batch_op.create_index(batch_op.f("ix_procedures_updated_by"), ["updated_by"], unique=False)
 
     op.create_table(
         "shifts",
@@ -568,7 +583,13 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("task_templates", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_task_templates_assignee_id"), ["assignee_id"], unique=False
+        )
+        batch_op.create_index(
             batch_op.f("ix_task_templates_checklist_id"), ["checklist_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_task_templates_creator_id"), ["creator_id"], unique=False
         )
         batch_op.create_index(
             batch_op.f("ix_task_templates_location_id_created_at"),
@@ -634,6 +655,10 @@ def upgrade() -> None:
             ["location_id", "business_day"],
             unique=False,
         )
+        batch_op.create_index(batch_op.f("ix_temp_logs_logged_by"), ["logged_by"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_temp_logs_mistake_marked_by"), ["mistake_marked_by"], unique=False
+        )
 
     op.create_table(
         "procedure_versions",
@@ -664,6 +689,11 @@ def upgrade() -> None:
             "procedure_id", "language", name=op.f("uq_procedure_versions_procedure_id_language")
         ),
     )
+    with op.batch_alter_table("procedure_versions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_procedure_versions_updated_by"), ["updated_by"], unique=False
+        )
+
     op.create_table(
         "questions",
         sa.Column("id", sa.Text(), nullable=False),
@@ -722,14 +752,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
     )
     with op.batch_alter_table("questions", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_questions_asker_id"), ["asker_id"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_questions_asker_id_created_at"), ["asker_id", "created_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_questions_assigned_manager_id"), ["assigned_manager_id"], unique=False
         )
         batch_op.create_index(
             batch_op.f("ix_questions_location_id_status_created_at"),
             ["location_id", "status", "created_at"],
             unique=False,
         )
+        batch_op.create_index(batch_op.f("ix_questions_replied_by"), ["replied_by"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_questions_saved_procedure_id"), ["saved_procedure_id"], unique=False
         )
@@ -891,6 +926,20 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("task_instances", schema=None) as batch_op:
         batch_op.create_index(
+            batch_op.f("ix_task_instances_assignee_id"), ["assignee_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_task_instances_completed_by"), ["completed_by"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_task_instances_completed_on_behalf_of"),
+            ["completed_on_behalf_of"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_task_instances_creator_id"), ["creator_id"], unique=False
+        )
+        batch_op.create_index(
             batch_op.f("ix_task_instances_location_id_business_day"),
             ["location_id", "business_day"],
             unique=False,
@@ -904,6 +953,12 @@ def upgrade() -> None:
             batch_op.f("ix_task_instances_location_id_status_business_day"),
             ["location_id", "status", "business_day"],
             unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_task_instances_photo_added_by"), ["photo_added_by"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_task_instances_skipped_by"), ["skipped_by"], unique=False
         )
 
     op.create_table(
@@ -936,6 +991,9 @@ def upgrade() -> None:
         ),
     )
     with op.batch_alter_table("translation_requests", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_translation_requests_asker_id"), ["asker_id"], unique=False
+        )
         batch_op.create_index(
             batch_op.f("ix_translation_requests_location_id"), ["location_id"], unique=False
         )
@@ -982,6 +1040,11 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_check_logs")),
     )
     with op.batch_alter_table("check_logs", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_check_logs_location_id"), ["location_id"], unique=False
+        )
+        batch_op.create_index(batch_op.f("ix_check_logs_revoked_by"), ["revoked_by"], unique=False)
+        batch_op.create_index(batch_op.f("ix_check_logs_signed_by"), ["signed_by"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_check_logs_task_instance_id"), ["task_instance_id"], unique=False
         )
@@ -1037,6 +1100,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("task_id", "sequence", name=op.f("uq_comments_task_id_sequence")),
     )
     with op.batch_alter_table("comments", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_comments_author_id"), ["author_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_comments_reply_to_id"), ["reply_to_id"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_comments_task_id_pin_to_next_instance_sequence"),
@@ -1120,6 +1184,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     with op.batch_alter_table("notifications", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_notifications_location_id"), ["location_id"], unique=False
+        )
         batch_op.create_index(batch_op.f("ix_notifications_target_id"), ["target_id"], unique=False)
         batch_op.create_index(batch_op.f("ix_notifications_task_id"), ["task_id"], unique=False)
         batch_op.create_index(
@@ -1173,6 +1240,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_task_events")),
         sa.UniqueConstraint("task_id", "revision", name=op.f("uq_task_events_task_id_revision")),
     )
+    with op.batch_alter_table("task_events", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_task_events_actor_id"), ["actor_id"], unique=False)
+
     op.create_table(
         "thread_participants",
         sa.Column("task_id", sa.Text(), nullable=False),
@@ -1194,3 +1264,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("task_id", "membership_id", name=op.f("pk_thread_participants")),
     )
+    with op.batch_alter_table("thread_participants", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_thread_participants_membership_id"), ["membership_id"], unique=False
+        )
