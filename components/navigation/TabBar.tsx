@@ -19,9 +19,6 @@ const TAB_ICONS = {
   More: "menu",
 } satisfies Record<string, IconName>;
 
-/** Five labels must fit side by side on the narrowest phone. */
-const MAX_LABEL_SCALE = 1.15;
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
@@ -53,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               weight={isSelected ? "bold" : "medium"}
               tone={tone}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              adjustsFontSizeToFit
             >
               {t(`navigation.tabs.${name}`)}
             </Text>
@@ -67,14 +64,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
-    paddingHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
     backgroundColor: colors.card,
   },
   tab: {
-    flexGrow: 1,
-    minWidth: sizes.row,
+    flex: 1,
     minHeight: sizes.button,
     alignItems: "center",
     gap: spacing.xs / 2,

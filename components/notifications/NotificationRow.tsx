@@ -34,6 +34,8 @@ type NotificationRowProps = {
 export function NotificationRow({ item, origin, onPress }: NotificationRowProps) {
   const { t } = useTranslation();
   const isUnread = item.readAt === null;
+  // A newer server can send a kind that this version does not know.
+  const kindStyle = KIND_STYLES[item.kind] ?? KIND_STYLES.taskAssigned;
   const title = t(`notifications.kinds.${item.kind}`, {
     actor: formatShortName(item.actorName),
     subject: item.subject,
@@ -47,7 +49,7 @@ export function NotificationRow({ item, origin, onPress }: NotificationRowProps)
       style={styles.card}
       contentStyle={styles.content}
     >
-      <IconTile icon="bell" {...(KIND_STYLES[item.kind] as object)} />
+      <IconTile {...kindStyle} />
       <View style={styles.texts}>
         <Text weight={isUnread ? "semibold" : "regular"}>{title}</Text>
         {item.body ? (

@@ -12,8 +12,8 @@ from crewmark.businesses.schemas import (
     LocationResponse,
     LocationUpdate,
     PlanUsage,
-    get_timezone_names,
 )
+from crewmark.businesses.timezones import list_current_timezones
 from crewmark.pagination import Page
 from crewmark.schemas import Id, Name
 from crewmark.transactions import UserRunner
@@ -66,4 +66,4 @@ async def update_location(
 
 @router.get("/timezones")
 async def list_timezones() -> Page[str]:
-    return Page(items=sorted(get_timezone_names()))
+    return Page(items=list_current_timezones())

@@ -1,22 +1,15 @@
 from datetime import date
-from functools import cache
 from typing import Annotated, Self
-from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, model_validator
 
 from crewmark.businesses.models import Module, Plan
+from crewmark.businesses.timezones import get_accepted_timezones
 from crewmark.schemas import ApiModel, Id, LanguageCode, Name, Text
 
 
-@cache
-def get_timezone_names() -> set[str]:
-    # Some systems list these two files, which are not IANA zones and which phones reject.
-    return available_timezones() - {"localtime", "Factory"}
-
-
 def validate_timezone(timezone: str) -> str:
-    if timezone not in get_timezone_names():
+    if timezone not in get_accepted_timezones():
         raise ValueError("not an IANA time zone name")
     return timezone
 
