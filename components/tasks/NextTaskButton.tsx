@@ -23,6 +23,7 @@ export function NextTaskButton({ taskId }: { taskId: string }) {
     <Button
       variant="secondary"
       trailingIcon="arrow-right"
+      maxLabelLines={1}
       label={t("tasks.detail.next", { title: nextTask.title })}
       onPress={() =>
         navigation.dispatch(StackActions.replace("TaskDetail", { taskId: nextTask.id }))

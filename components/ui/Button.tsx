@@ -46,6 +46,8 @@ export type ButtonProps = {
   size?: keyof typeof SIZES;
   icon?: IconName;
   trailingIcon?: IconName;
+  /** Truncates a label that contains a user's text. */
+  maxLabelLines?: number;
   loading?: boolean;
   disabled?: boolean;
   /** Looks disabled but takes taps, so that `onPress` can show what is missing. */
@@ -63,6 +65,7 @@ export function Button({
   size = "medium",
   icon,
   trailingIcon,
+  maxLabelLines,
   loading = false,
   disabled = false,
   blocked = false,
@@ -99,6 +102,7 @@ export function Button({
         variant={size === "small" ? "label" : "rowTitle"}
         tone={tone}
         align="center"
+        numberOfLines={maxLabelLines}
         style={styles.label}
       >
         {label}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ShiftStatusSection } from "@/components/clock/ShiftStatusSection";
 import { LocationHeader } from "@/components/navigation/LocationHeader";
@@ -25,11 +25,15 @@ import { createLocationFilter } from "@/lib/query/query-client";
 import { getProgress } from "@/lib/tasks/rules";
 import { spacing } from "@/lib/theme";
 
+/** On a narrower screen a full weekday name wraps the title. */
+const LONG_DATE_MIN_WIDTH = 360;
+
 export function TodayScreen() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { locationId, isManager } = useMembership();
+  const isNarrow = useWindowDimensions().width < LONG_DATE_MIN_WIDTH;
   const today = useBusinessDay();
   const dayQuery = useDayTasks(today);
   const earlierCount = useOverdueGroups().data?.taskCount ?? 0;
@@ -92,7 +96,9 @@ export function TodayScreen() {
   return (
     <Screen
       padded={false}
-      header={<LocationHeader title={formatDay(today, i18n.language, "long")} />}
+      header={
+        <LocationHeader title={formatDay(today, i18n.language, isNarrow ? "medium" : "long")} />
+      }
     >
       <TaskSectionList
         tasks={ownTasks}
