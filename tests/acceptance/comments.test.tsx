@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
+import { openBrowserAsync } from "expo-web-browser";
 
 import * as commentActions from "@/lib/comments/actions";
 import { createPhone, fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { findDemoThread } from "@/tests/support/demo-thread";
+
+jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
 const server = setUpServer();
 const COMPOSER = "Write a comment";
@@ -218,6 +221,14 @@ test("rapid reaction taps end in the last state", async () => {
   await waitFor(async () =>
     expect((await thread.load()).items[1]?.reactions).toMatchObject([{ kind: "done" }]),
   );
+});
+
+test("a link opens in the browser", async () => {
+  const { thread } = await openThread();
+  await thread.post("Read https://example.com/grinder.");
+  await press("https://example.com/grinder", "link");
+
+  expect(openBrowserAsync).toHaveBeenCalledWith("https://example.com/grinder");
 });
 
 test("a screen reader can run a comment's actions", async () => {

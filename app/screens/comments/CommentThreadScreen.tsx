@@ -45,7 +45,8 @@ export function CommentThreadScreen({ route }: Props) {
   const inputRef = useRef<TextInput>(null);
   const [editedComment, setEditedComment] = useState<DisplayComment | null>(null);
 
-  const isCurrent = query.isFetchedAfterMount && query.isSuccess;
+  const [openedAt] = useState(Date.now);
+  const isCurrent = query.dataUpdatedAt >= openedAt;
   useEffect(() => {
     if (commentId && isCurrent) void revealComment(commentId);
   }, [commentId, isCurrent, revealComment]);

@@ -47,7 +47,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     removePhoto: "Pašalinti {{number}} nuotrauką",
     photoCaption: "Nuotrauka",
     photoLimit: "Prie komentaro galima pridėti iki {{limit}} nuotraukų.",
-    replyingTo: "Atsakymas į",
+    replyingTo: "Atsakymas ·",
     cancelReply: "Atšaukti atsakymą",
     editing: "Redaguojate komentarą",
     cancelEdit: "Atšaukti redagavimą",
