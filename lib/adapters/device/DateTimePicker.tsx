@@ -1,7 +1,10 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from "@react-native-community/datetimepicker";
-import { endOfDay, format, parse, parseISO } from "date-fns";
+import { endOfDay } from "date-fns/endOfDay";
+import { format } from "date-fns/format";
+import { parse } from "date-fns/parse";
+import { parseISO } from "date-fns/parseISO";
 import { useEffect, useEffectEvent } from "react";
 
 import { colors } from "@/lib/theme";
