@@ -4,6 +4,9 @@ import { useTranslation } from "react-i18next";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useApi, useSession } from "@/hooks/session/use-session";
 
+// The server deletes about a year of one location's records a second.
+const BUSINESS_DELETION_TIMEOUT_MS = 300_000;
+
 // Both deletions unmount their screen, so each shows its own toast.
 
 export function useSoleOwnerships() {
@@ -39,6 +42,7 @@ export function useDeleteBusiness(businessId: string) {
     mutationFn: (name: string) =>
       api.delete("/businesses/{business_id}", {
         params: { path: { business_id: businessId }, query: { name } },
+        timeoutMs: BUSINESS_DELETION_TIMEOUT_MS,
       }),
     onSuccess() {
       toast.success(t("settings.deleteBusiness.deleted"));

@@ -17,6 +17,7 @@ ResultT = TypeVar("ResultT")
 # SQLite has one writer, and more reader threads only contend for the GIL.
 THREAD_COUNTS = {"sqlite": 1, "postgresql": 4}
 LOCK_TIMEOUT_SECONDS = 10
+PAGE_CACHE_KIB = 32 * 1024
 # PostgreSQL reports a lost race as serialization_failure, deadlock_detected or unique_violation.
 RETRYABLE_SQL_STATES = ("40001", "40P01", "23505")
 
@@ -36,6 +37,8 @@ def create_sqlite_engine(url: URL, begin_statement: str) -> Engine:
         connection.execute("PRAGMA journal_mode=WAL")
         connection.execute("PRAGMA synchronous=FULL")
         connection.execute("PRAGMA foreign_keys=ON")
+        # The default of 2 MiB makes a large transaction write the same pages many times.
+        connection.execute(f"PRAGMA cache_size=-{PAGE_CACHE_KIB}")
 
     @event.listens_for(engine, "begin")
     def begin_transaction(connection: Connection) -> None:

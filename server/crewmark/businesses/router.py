@@ -39,7 +39,10 @@ async def delete_business(
     name: Annotated[Name, Query(description="The business's name, typed as confirmation.")],
     runner: UserRunner,
 ) -> None:
-    await runner.write(service.delete_business, business_id, name)
+    # One transaction a location, so that other businesses' writes are served in between.
+    has_locations = True
+    while has_locations:
+        has_locations = await runner.write(service.delete_next_location, business_id, name)
 
 
 @router.get("/businesses/{business_id}/usage")

@@ -76,13 +76,23 @@ def get_name_key(name: str) -> str:
     return "".join(filter(str.isalnum, normalize("NFC", name.casefold()))) or name
 
 
-def delete_business(context: RequestContext, business_id: str, confirmed_name: str) -> None:
-    """Delete the business. Foreign keys delete every record below it."""
+def delete_next_location(context: RequestContext, business_id: str, confirmed_name: str) -> bool:
+    """Delete one location, or the business with its last one, and return whether any is left.
+
+    Foreign keys delete every record below them.
+    """
     require_business_owner(context, business_id)
     name = context.session.get_one(Business, business_id).name
     if get_name_key(confirmed_name) != get_name_key(name):
         raise UnprocessableError("business_name_mismatch", "name differs from the business's name.")
-    context.session.execute(delete(Business).where(Business.id == business_id))
+    location_id, *other_ids = context.session.scalars(
+        select(Location.id).where(Location.business_id == business_id)
+    )
+    if other_ids:
+        context.session.execute(delete(Location).where(Location.id == location_id))
+    else:
+        context.session.execute(delete(Business).where(Business.id == business_id))
+    return bool(other_ids)
 
 
 def create_location(context: RequestContext, request: LocationCreate) -> LocationResponse:

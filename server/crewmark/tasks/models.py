@@ -105,7 +105,7 @@ class TaskInstance(TaskContent, Record):
     __tablename__ = "task_instances"
     __table_args__ = (
         UniqueConstraint("template_id", "business_day"),
-        Index(None, "location_id", "business_day"),
+        Index(None, "location_id", "business_day", "status"),
         Index(None, "location_id", "status", "business_day"),
     )
 

@@ -940,8 +940,8 @@ def upgrade() -> None:
             batch_op.f("ix_task_instances_creator_id"), ["creator_id"], unique=False
         )
         batch_op.create_index(
-            batch_op.f("ix_task_instances_location_id_business_day"),
-            ["location_id", "business_day"],
+            batch_op.f("ix_task_instances_location_id_business_day_status"),
+            ["location_id", "business_day", "status"],
             unique=False,
         )
         batch_op.create_index(
