@@ -12,6 +12,7 @@ const APPEARANCES = {
   stale: { icon: "clock", tone: "warning" },
   mocked: { icon: "shield-off", tone: "danger" },
   noPin: { icon: "map", tone: "neutral" },
+  noPinOwner: { icon: "map", tone: "neutral" },
   offline: { icon: "wifi-off", tone: "warning" },
   alreadyHere: { icon: "check-circle", tone: "success" },
   alreadyElsewhere: { icon: "repeat", tone: "warning" },

@@ -68,7 +68,13 @@ export function OnShiftCard({
             {formatDuration(getWorkedSeconds(shift, now), i18n.language)}
           </Text>
         </View>
-        <Button size="small" label={t("clock.clockOut")} disabled={!isOnline} onPress={onPress} />
+        <Button
+          size="small"
+          label={t("clock.clockOut")}
+          disabled={!isOnline}
+          onPress={onPress}
+          style={styles.button}
+        />
       </View>
       {otherLocationName ? (
         <Text variant="metadata" tone="success">
@@ -113,5 +119,7 @@ const styles = StyleSheet.create({
   column: { gap: spacing.md },
   texts: { gap: spacing.xs },
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  timer: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // Beside the timer the button keeps its width. Wrapped under it, the button fills the row.
+  timer: { flexGrow: 100, flexShrink: 1, gap: 2 },
+  button: { flexGrow: 1 },
 });

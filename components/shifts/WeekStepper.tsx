@@ -19,7 +19,7 @@ export function WeekStepper({ value, currentWeek, onChange }: WeekStepperProps) 
         label={t("shifts.myHours.previousWeek")}
         onPress={() => onChange(addDays(value, -7))}
       />
-      <Text aria-live="polite" variant="rowTitle" align="center" style={styles.range}>
+      <Text aria-live="polite" variant="label" align="center" style={styles.range}>
         {formatDayRange(value, addDays(value, 6), i18n.language)}
       </Text>
       <IconButton

@@ -19,11 +19,15 @@ export function useBlockerActions({
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { location, openSettings } = useAdapters();
-  const { isManager, isOwner } = useMembership();
+  const { isManager } = useMembership();
 
   const settings = { icon: "settings", label: t("common.openSettings") } as const;
   const appSettings = { ...settings, onPress: () => openSettings().catch(console.warn) };
   const retry = { icon: "refresh-cw", label: t("common.retry"), onPress: restartWatch } as const;
+  const locationSettings = {
+    icon: "map-pin",
+    onPress: () => navigation.navigate("LocationSettings"),
+  } as const;
   const back = { label: t("clock.backToToday"), onPress: () => navigation.goBack() };
 
   return {
@@ -38,12 +42,9 @@ export function useBlockerActions({
     noFix: retry,
     stale: retry,
     mocked: retry,
+    noPinOwner: { ...locationSettings, label: t("clock.setPin") },
     noPin: isManager
-      ? {
-          icon: "map-pin",
-          label: t(isOwner ? "clock.setPin" : "geofence.title"),
-          onPress: () => navigation.navigate("LocationSettings"),
-        }
+      ? { ...locationSettings, label: t("geofence.title") }
       : { ...retry, onPress: () => queryClient.invalidateQueries({ queryKey: PROFILE_QUERY_KEY }) },
     offline: { ...back, variant: "secondary" },
     alreadyHere: back,

@@ -29,7 +29,7 @@ export function ClockInScreen() {
   const toast = useToast();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { location } = useMembership();
+  const { location, isOwner } = useMembership();
   const isOnline = useIsOnline();
   const clockIn = useClockIn();
   const currentShift = useCurrentShift().data;
@@ -52,6 +52,7 @@ export function ClockInScreen() {
     if (!isOnline) return "offline";
     if ("reading" in siteCheck) return null;
     const { status } = siteCheck;
+    if (status === "noPin" && isOwner) return "noPinOwner";
     return status === "checking" || status === "searching" ? null : status;
   }
 

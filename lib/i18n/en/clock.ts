@@ -87,6 +87,10 @@ export const texts = {
       message:
         "Nobody can clock in until the owner marks {{location}} on the map. Until then a manager can add your shift by hand.",
     },
+    noPinOwner: {
+      title: "This location has no pin yet",
+      message: "Mark {{location}} on the map, and your team can clock in.",
+    },
     offline: {
       title: "You're offline",
       message:

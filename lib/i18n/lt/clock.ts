@@ -5,7 +5,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   clockIn: "Pradėti pamainą",
   clockOut: "Baigti pamainą",
   privacy: "Vieta nustatoma tik pradedant ar baigiant pamainą.",
-  distance: "Atstumas iki padalinio",
+  distance: "Atstumas",
   accuracy: "GPS tikslumas",
   accuracyUnknown: "Nežinomas",
   allowLocation: "Leisti nustatyti vietą",
@@ -90,6 +90,10 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
       title: "Padalinio vieta dar nepažymėta",
       message:
         "Pamainą bus galima pradėti, kai savininkas žemėlapyje pažymės padalinį „{{location}}“. Kol kas ją gali įvesti vadovas.",
+    },
+    noPinOwner: {
+      title: "Padalinio vieta dar nepažymėta",
+      message: "Pažymėkite padalinį „{{location}}“ žemėlapyje, ir komanda galės pradėti pamainas.",
     },
     offline: {
       title: "Nėra ryšio",
