@@ -1,8 +1,14 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 
-import { DetailHeader } from "@/components/navigation/DetailHeader";
-import { Screen } from "@/components/ui/Screen";
+import { EditorBoundary } from "@/components/handbook/EditorBoundary";
+import { ProcedureEditor } from "@/components/handbook/ProcedureEditor";
 
-export function ProcedureEditorScreen(_props: StaticScreenProps<{ procedureId?: string }>) {
-  return <Screen header={<DetailHeader title="ProcedureEditor" />} />;
+export function ProcedureEditorScreen({ route }: StaticScreenProps<{ procedureId?: string }>) {
+  const { procedureId } = route.params;
+  if (!procedureId) return <ProcedureEditor />;
+  return (
+    <EditorBoundary key={procedureId} procedureId={procedureId}>
+      {(procedure) => <ProcedureEditor procedure={procedure} />}
+    </EditorBoundary>
+  );
 }

@@ -48,3 +48,13 @@ def test_page_numbers_do_not_interrupt_a_list(convert):
         on_page=lambda canvas, document: canvas.drawString(280, 30, f"Page {document.page} of 2"),
     )
     assert convert(".pdf", content).body_markdown == "1. Stop.\n2. Clean."
+
+
+def test_drawn_bullets_start_list_items(convert):
+    def draw_list(canvas, document):
+        for y, text in ((700, "gloves"), (685, "goggles")):
+            canvas.circle(90, y + 4, 2, fill=True)
+            canvas.drawString(100, y, text)
+
+    content = create_pdf([create_paragraph("Wear:")], on_page=draw_list)
+    assert convert(".pdf", content).body_markdown == "Wear:\n\n- gloves\n- goggles"

@@ -62,3 +62,7 @@ def test_markdown_is_kept_and_its_heading_becomes_the_title(convert):
 def test_the_first_of_several_sections_is_not_the_title(convert):
     text = "# Opening\n\nUnlock.\n\n# Closing\n\nLock."
     assert convert(".md", text.encode()) == (None, text)
+
+
+def test_no_break_spaces_do_not_hide_markdown_markers(convert):
+    assert convert(".md", "#\xa0Descaling\n\n1.\xa0Stop.".encode()) == ("Descaling", "1. Stop.")

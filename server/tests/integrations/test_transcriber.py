@@ -5,7 +5,6 @@ import wave
 from email import message_from_bytes
 from http.server import BaseHTTPRequestHandler, HTTPServer
 from io import BytesIO
-from threading import Thread
 from unittest.mock import AsyncMock
 
 import anyio
@@ -19,6 +18,7 @@ from crewmark.integrations.transcriber import (
     split_utterances,
 )
 from tests.handbook.documents import SPEECH_PATH
+from tests.support.listeners import run_listener
 
 PCM = bytes(range(200))
 
@@ -41,11 +41,9 @@ class TranscriptionHandler(BaseHTTPRequestHandler):
 
 @pytest.fixture
 def engine():
-    with HTTPServer(("127.0.0.1", 0), TranscriptionHandler) as server:
+    with run_listener(HTTPServer(("127.0.0.1", 0), TranscriptionHandler)) as server:
         server.status, server.body = 200, {"text": "Išjunkite aparatą."}
-        Thread(target=server.serve_forever, args=(0.01,)).start()
         yield server
-        server.shutdown()
 
 
 def transcribe(engine, url_suffix=""):

@@ -98,10 +98,21 @@ def _is_inside(word: Word, boxes: list[tuple[float, float, float, float]]) -> bo
     return any(left <= x <= right and top <= y <= bottom for left, top, right, bottom in boxes)
 
 
+def _find_drawn_bullet(word: Word, page: Page, font_size: float) -> float | None:
+    """Return the left edge of a small shape just before `word`. Browsers draw bullets that way."""
+    for shape in (*page.curves, *page.rects):
+        is_small = 0 < shape["width"] < font_size / 2 and abs(shape["width"] - shape["height"]) < 1
+        is_on_line = word["top"] <= shape["top"] and shape["bottom"] <= word["bottom"]
+        if is_small and is_on_line and 0 < word["x0"] - shape["x0"] < 2 * font_size:
+            return float(shape["x0"])
+    return None
+
+
 def _build_line(words: list[Word], page: Page, left_margin: float) -> PdfLine:
     characters = [character for word in words for character in word["chars"]]
     font_size = round(median(character["size"] for character in characters), 1)
-    text = words[0]["text"]
+    bullet_left = _find_drawn_bullet(words[0], page, font_size)
+    text = words[0]["text"] if bullet_left is None else f"• {words[0]['text']}"
     for previous, word in pairwise(words):
         text += "\t" if word["x0"] - previous["x1"] > COLUMN_GAP * font_size else " "
         text += word["text"]
@@ -110,7 +121,7 @@ def _build_line(words: list[Word], page: Page, left_margin: float) -> PdfLine:
         text=escape_text(text),
         font_size=font_size,
         is_bold=all("bold" in str(character["fontname"]).lower() for character in characters),
-        left=words[0]["x0"],
+        left=bullet_left or words[0]["x0"],
         top=top,
         is_full=words[-1]["x1"] > 0.85 * (page.width - left_margin),
         is_in_margin=not 0.07 < top / page.height < 0.91,

@@ -32,7 +32,9 @@ def read_text(path: Path) -> str:
     if _CONTROL_CHARACTER.search(text):
         raise create_unsupported_type_error()
     require_text_length(len(text))
-    return "\n".join(line.rstrip() for line in normalize("NFC", text).splitlines()).strip("\n")
+    # Markdown does not accept a no-break space after a heading or list marker.
+    lines = normalize("NFC", text).replace("\xa0", " ").splitlines()
+    return "\n".join(line.rstrip() for line in lines).strip("\n")
 
 
 def parse_plain_text(text: str) -> list[Block]:
