@@ -46,7 +46,7 @@ test("an English voice note becomes steps to check against the recording", async
   await press("Turn into a draft");
 
   await screen.findByText("Check this against the recording", {}, IMPORT_WAIT);
-  expect(screen.getByDisplayValue(/^1\. .+\n2\. /)).toBeVisible();
+  expect(screen.getByDisplayValue(/^1\. .+ 2\. /)).toBeVisible();
   expect(screen.getByRole("button", { name: "Play the recording" })).toBeVisible();
 });
 
@@ -82,7 +82,8 @@ test("leaving with a recording asks first", async () => {
 test("recording stops at five minutes", async () => {
   const { adapters } = await openEditor();
   const { useRecorder } = adapters.audio;
-  adapters.audio.useRecorder = () => ({ ...useRecorder(), durationMs: 300_000 });
+  const useFullRecorder = () => ({ ...useRecorder(), durationMs: 300_000 });
+  adapters.audio.useRecorder = useFullRecorder;
   await press(/Record voice/);
   await press("Start recording");
 
