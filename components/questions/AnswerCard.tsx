@@ -17,7 +17,7 @@ type AnswerCardProps = {
   question: Question;
   quotation: Quotation;
   timeZone: string;
-  onOpenProcedure: (procedureId: string) => void;
+  onOpenProcedure: (procedureId: string, language: string) => void;
 };
 
 export function AnswerCard({ question, quotation, timeZone, onOpenProcedure }: AnswerCardProps) {
@@ -65,7 +65,7 @@ export function AnswerCard({ question, quotation, timeZone, onOpenProcedure }: A
           subtitle={t("questions.answer.updated", {
             date: formatDay(updatedDay, i18n.language, isSameYear ? "short" : "year"),
           })}
-          onPress={() => onOpenProcedure(quotation.procedureId)}
+          onPress={() => onOpenProcedure(quotation.procedureId, quotation.language)}
         />
       </View>
     </Card>

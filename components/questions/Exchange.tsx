@@ -27,7 +27,8 @@ export function Exchange({ question, onLayout }: ExchangeProps) {
   const navigation = useNavigation();
   const { location } = useMembership();
   const { escalate } = useQuestionActions(question.id);
-  const openProcedure = (procedureId: string) => navigation.navigate("Procedure", { procedureId });
+  const openProcedure = (procedureId: string, language = question.language) =>
+    navigation.navigate("Procedure", { procedureId, language });
 
   return (
     <View style={styles.exchange} onLayout={onLayout}>

@@ -148,3 +148,10 @@ test("a reply saved as a procedure opens as a draft", async () => {
 
   expect(await screen.findByDisplayValue("Where do I park my bike?")).toBeVisible();
 });
+
+test("a translation request opens the editor of that version", async () => {
+  await openInbox();
+  await press(/^Giving a refund/);
+
+  expect(await screen.findByText("Version: Lietuvių")).toBeVisible();
+});

@@ -28,7 +28,7 @@ test("a reply is translated, and the original can be shown again", async () => {
   expect(await screen.findByText(REPLY)).toBeVisible();
 });
 
-test("a failed translation keeps the original until the connection is back", async () => {
+test("a failed translation keeps the original and can be retried", async () => {
   const { controls } = await openFromMore("staff@example.com", "My questions");
   await screen.findByRole("button", { name: "Translate" });
   await act(async () => controls.setOnline(false));
@@ -37,6 +37,7 @@ test("a failed translation keeps the original until the connection is back", asy
   expect(screen.getByText(REPLY)).toBeVisible();
 
   await act(async () => controls.setOnline(true));
+  await press("Retry");
   expect(await screen.findByText(UKRAINIAN_REPLY)).toBeVisible();
 });
 

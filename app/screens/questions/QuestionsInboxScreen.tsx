@@ -79,8 +79,8 @@ export function QuestionsInboxScreen() {
               ListFooterComponent={
                 <TranslationRequestRows
                   requests={requests}
-                  onPress={({ procedureId }) =>
-                    navigation.navigate("ProcedureEditor", { procedureId })
+                  onPress={({ procedureId, language }) =>
+                    navigation.navigate("ProcedureVersionEditor", { procedureId, language })
                   }
                 />
               }
