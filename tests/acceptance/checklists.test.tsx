@@ -1,0 +1,128 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
+import { signInManager } from "@/tests/support/task-planning";
+
+const server = setUpServer();
+
+async function openLibrary() {
+  await launchApp(server, "manager@example.com");
+  await press("More", "tab");
+  await press("Checklists");
+}
+
+async function openOvenCare() {
+  const { items } = await (await signInManager(server)).findChecklist("Oven care");
+  await openLibrary();
+  await press(/^Oven care/);
+  return items;
+}
+
+async function saveChecklist(name = "Oven care") {
+  await press("Save checklist");
+  await screen.findByText("Checklist saved");
+  return (await (await signInManager(server)).findChecklist(name)).items;
+}
+
+/** Leaves "Oven care" unused, and returns a function that attaches it again. */
+async function detachOvenCare() {
+  const manager = await signInManager(server);
+  const { id, checklistId } = await manager.findTemplate("Deep-clean the oven");
+  await manager.patch(`/task-templates/${id}`, { checklistId: null });
+  return () => manager.patch(`/task-templates/${id}`, { checklistId });
+}
+
+test("pasted lines become items, each required unless switched off", async () => {
+  await openLibrary();
+  await press("New checklist");
+  await fillField("Name", "Grinder care");
+  await fillField("New step", "1. Empty the hopper\r\n\r\n2. Brush the burrs");
+  await press("Step 2 is required", "checkbox");
+
+  expect(await saveChecklist("Grinder care")).toMatchObject([
+    { text: "Empty the hopper", required: true },
+    { text: "Brush the burrs", required: false },
+  ]);
+  expect(await screen.findByRole("button", { name: /^Grinder care.*2 steps/ })).toBeVisible();
+});
+
+test("lines pasted into an item are inserted below it", async () => {
+  const [first, second] = await openOvenCare();
+  await fillField("Step 1", "Remove the racks\nSoak them");
+
+  expect(await saveChecklist()).toMatchObject([
+    { id: first.id, text: "Remove the racks" },
+    { text: "Soak them" },
+    { id: second.id },
+  ]);
+});
+
+test("a paste past 100 items is refused and stays in the field", async () => {
+  const text = "Wipe\n".repeat(99);
+  await openOvenCare();
+  await fillField("New step", text);
+
+  expect(await screen.findByText("A checklist can have up to 100 steps.")).toBeVisible();
+  expect(screen.getByLabelText("New step").props.value).toBe(text);
+  expect(screen.queryByLabelText("Step 3")).toBeNull();
+});
+
+test("the move buttons reorder items and keep their ids", async () => {
+  const [first, second] = await openOvenCare();
+  await press("Move step 2 up");
+
+  expect(await saveChecklist()).toMatchObject([{ id: second.id }, { id: first.id }]);
+});
+
+test("a deleted item is removed on save", async () => {
+  const [, second] = await openOvenCare();
+  await press("Delete step 1");
+
+  expect(await saveChecklist()).toMatchObject([{ id: second.id }]);
+});
+
+test("undo returns a deleted item to its index", async () => {
+  const items = await openOvenCare();
+  await press("Delete step 1");
+  await press("Undo");
+
+  expect(await saveChecklist()).toEqual(items);
+});
+
+test("an emptied item is reported at its field", async () => {
+  await openOvenCare();
+  await fillField("Step 2", "");
+  await press("Save checklist");
+
+  expect(await screen.findByText("Fill in this field.")).toBeVisible();
+});
+
+test("deleting a checklist in use is refused, naming its tasks", async () => {
+  await openLibrary();
+  await press("Delete: Oven care");
+
+  expect(await screen.findByText("“Oven care” is in use")).toBeVisible();
+  expect(screen.getAllByText("Deep-clean the oven").at(-1)).toBeVisible();
+  expect(screen.getByRole("button", { name: "Delete" })).toBeDisabled();
+});
+
+test("a checklist that came into use after the list loaded is refused too", async () => {
+  const attachAgain = await detachOvenCare();
+  await openLibrary();
+  await press("Delete: Oven care");
+  await screen.findByText("Delete “Oven care”?");
+  await attachAgain();
+  await press("Delete");
+
+  expect(await screen.findByText("“Oven care” is in use")).toBeVisible();
+});
+
+test("an unused checklist is deleted", async () => {
+  await detachOvenCare();
+  await openLibrary();
+  await press("Delete: Oven care");
+  await press("Delete");
+
+  await waitFor(() => expect(screen.queryByText("Oven care")).toBeNull());
+  expect(await (await signInManager(server)).findChecklist("Oven care")).toBeUndefined();
+});
