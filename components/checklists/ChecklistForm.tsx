@@ -18,7 +18,7 @@ import { type Checklist, MAX_ITEM_COUNT } from "@/lib/checklists/checklist-form"
 import { formatNameList } from "@/lib/format";
 import { playHaptic } from "@/lib/haptics";
 import { describeError } from "@/lib/i18n";
-import { spacing } from "@/lib/theme";
+import { sizes, spacing } from "@/lib/theme";
 
 import { ChecklistItemCard } from "./ChecklistItemCard";
 import { NewItemField } from "./NewItemField";
@@ -89,7 +89,9 @@ export function ChecklistForm({ checklist, onSaved }: ChecklistFormProps) {
           rowGap={spacing.sm}
           overDrag="vertical"
           activeItemScale={1.02}
+          // A handle needs no long press, and a fast first move must not cancel the drag.
           dragActivationDelay={0}
+          dragActivationFailOffset={sizes.touchTarget}
           scrollableRef={scrollRef}
           onDragStart={() => playHaptic("impact")}
           onDragEnd={({ data }) => form.setOrder(data)}

@@ -11,13 +11,15 @@ function describeDays(schedule: Schedule, today: string, t: TFunction, language:
     case "daily":
       return t("tasks.recurrence.daily");
     case "weekly":
-      return (weekdays ?? []).map((day) => formatWeekday(day, language, "short")).join(", ");
+      return t("taskPlanning.templates.weekly", {
+        weekdays: weekdays?.map((day) => formatWeekday(day, language, "short")).join(", "),
+      });
     case "monthly":
       return t("taskPlanning.templates.monthly", { monthDay });
   }
 }
 
-/** "Daily · 09:30", "Mo, Th · 15:00" or "Tomorrow · 10:00". */
+/** "Daily · 09:30", "Weekly on Mo, Th · 15:00" or "Tomorrow · 10:00". */
 export function describeSchedule(
   schedule: Schedule,
   today: string,

@@ -1,9 +1,13 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { signInManager } from "@/tests/support/task-planning";
 
 const server = setUpServer();
+
+// The sortable list's auto-scroll warns unless its scroll view has a native tag.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 async function openLibrary() {
   await launchApp(server, "manager@example.com");
@@ -43,7 +47,9 @@ test("pasted lines become items, each required unless switched off", async () =>
     { text: "Empty the hopper", required: true },
     { text: "Brush the burrs", required: false },
   ]);
-  expect(await screen.findByRole("button", { name: /^Grinder care.*2 steps/ })).toBeVisible();
+  expect(await screen.findByRole("button", { name: "Grinder care" })).toHaveTextContent(
+    /2 steps · 1 required/,
+  );
 });
 
 test("lines pasted into an item are inserted below it", async () => {

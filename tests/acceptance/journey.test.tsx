@@ -16,8 +16,8 @@ async function signInByCode(email: string) {
   await fillField("Email", email);
   await press("Email me a code");
   await screen.findByText("Check your email");
-  const codeTexts = (await server.getMail(email)).map(({ text }: { text: string }) => text);
-  await fillField("Code", codeTexts[0].match(/\b\d{6}\b/)[0]);
+  const latestMail = (await server.getMail(email)).at(-1);
+  await fillField("Code", latestMail.text.match(/\b\d{6}\b/)[0]);
   return phone;
 }
 

@@ -124,7 +124,7 @@ test("a checklist created inside the editor is selected, and the form is kept", 
   await fillField("Name", "Grinder care");
   await fillField("New step", "Empty the hopper");
   await press("Save checklist");
-  await screen.findByRole("button", { name: /^Checklist.*Grinder care/ });
+  await screen.findByRole("button", { name: "Grinder care" });
 
   const checklist = await (await signInManager(server)).findChecklist("Grinder care");
   expect(await saveTask()).toMatchObject({ assigneeRoleTag: "Barista", checklistId: checklist.id });

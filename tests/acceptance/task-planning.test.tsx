@@ -8,6 +8,8 @@ const server = setUpServer();
 
 const findCard = (name: RegExp) => screen.findByRole("button", { name });
 const queryCard = (name: RegExp) => screen.queryByRole("button", { name });
+const waitForCardText = (name: RegExp, text: RegExp) =>
+  waitFor(() => expect(queryCard(name)).toHaveTextContent(text));
 
 async function runTemplateAction(title: string, action: RegExp) {
   await press(`Actions: ${title}`);
@@ -84,17 +86,17 @@ test("a day is skipped with a reason, and its tasks can be brought back", async 
   await press(/^Skip the whole day/);
   await fillField("Reason", "Burst pipe");
   await press("Skip the day");
-  expect(await findCard(/^Close the till.*Skipped/)).toBeVisible();
+  await waitForCardText(/^Close the till/, /Skipped/);
   expect(screen.getByText("Burst pipe")).toBeVisible();
 
   await press("Bring this day's tasks back");
-  expect(await findCard(/^Close the till.*01:30/)).toBeVisible();
+  await waitForCardText(/^Close the till/, /01:30/);
 });
 
 test("a paused template leaves the day's list until it is resumed", async () => {
   await openTemplates();
   await runTemplateAction("Order coffee beans", /^Pause/);
-  await findCard(/^Order coffee beans.*Paused/);
+  await waitForCardText(/^Order coffee beans/, /Paused/);
   await press("By day", "radio");
   await waitFor(() => expect(queryCard(/^Order coffee beans/)).toBeNull());
 
@@ -108,7 +110,7 @@ test("a paused template leaves the day's list until it is resumed", async () => 
 test("an archived template is restored from the archive", async () => {
   const manager = await signInManager(server);
   await openTemplates();
-  await runTemplateAction("Close the till", /^Archive Ends/);
+  await runTemplateAction("Close the till", /^Archive$/);
   await waitFor(() => expect(queryCard(/^Close the till/)).toBeNull());
   await press("Archived tasks");
   await runTemplateAction("Close the till", /^Restore/);
@@ -120,7 +122,7 @@ test("an archived template is restored from the archive", async () => {
 test("archiving can be undone from its toast", async () => {
   const manager = await signInManager(server);
   await openTemplates();
-  await runTemplateAction("Close the till", /^Archive Ends/);
+  await runTemplateAction("Close the till", /^Archive$/);
   await press("Undo");
   await screen.findByText("Task restored");
 

@@ -10,7 +10,7 @@ export const texts = {
   unused: "Not used by any task",
   editor: {
     editTitle: "Edit checklist",
-    editScope: "Used by {{taskTitles}}. Changes apply only to open tasks that aren't due yet.",
+    editScope: "Used in: {{taskTitles}}. Changes apply only to open tasks that aren't due yet.",
     name: "Name",
     namePlaceholder: "Closing the till",
     items: "Steps",

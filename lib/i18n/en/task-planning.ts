@@ -29,6 +29,7 @@ export const texts = {
   templates: {
     emptyTitle: "Nothing is planned",
     emptyMessage: "Repeating and upcoming tasks are listed here.",
+    weekly: "Weekly on {{weekdays}}",
     monthly: "Monthly on day {{monthDay}}",
     paused: "Paused",
     noAssignees: "Only managers see this task",

@@ -33,6 +33,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   templates: {
     emptyTitle: "Nieko nesuplanuota",
     emptyMessage: "Čia rodomos pasikartojančios ir būsimos užduotys.",
+    weekly: "Kas savaitę: {{weekdays}}",
     monthly: "Kas mėnesį, {{monthDay}} d.",
     paused: "Pristabdyta",
     noAssignees: "Šią užduotį mato tik vadovai",
