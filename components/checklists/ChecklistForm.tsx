@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
-import type { ScrollView } from "react-native";
+import { View } from "react-native";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
 
@@ -33,7 +34,7 @@ export function ChecklistForm({ checklist, onSaved }: ChecklistFormProps) {
   const { t, i18n } = useTranslation();
   const toast = useToast();
   const { location } = useMembership();
-  const scrollRef = useAnimatedRef<ScrollView>();
+  const scrollRef = useAnimatedRef<KeyboardAwareScrollViewRef>();
   const form = useChecklistForm(checklist);
   const saveChecklist = useSaveChecklist(checklist?.id);
   const { discardSheet, allowLeave } = useDiscardGuard(form.isDirty);
@@ -100,7 +101,10 @@ export function ChecklistForm({ checklist, onSaved }: ChecklistFormProps) {
           )}
         />
       )}
-      <NewItemField form={form} />
+      {/* Each added item moves this field down, towards the keyboard. */}
+      <View onLayout={() => scrollRef.current?.assureFocusedInputVisible()}>
+        <NewItemField form={form} />
+      </View>
       {discardSheet}
     </Screen>
   );

@@ -38,6 +38,20 @@ export function useTemplates({ archived }: { archived: boolean }) {
   return query;
 }
 
+/** True once the server has confirmed that the location has never had a task. */
+export function useIsWithoutTasks(): boolean {
+  const api = useApi();
+  const { locationId } = useMembership();
+  const query = useQuery({
+    queryKey: [...taskKeys.all(locationId), "has-any-template"],
+    queryFn: async () =>
+      (await api.get("/task-templates", { params: { query: { locationId, limit: 1 } } }))
+        .hasAnyTemplate,
+  });
+  useRefetchOnFocus(query);
+  return query.data === false;
+}
+
 export function useTemplate(templateId: string) {
   const api = useApi();
   const { locationId } = useMembership();

@@ -1,4 +1,4 @@
-/** From an empty server to a completed task. Everything but reading the mailbox uses the screens. */
+/** From an empty server to a completed task. Only the mailbox is read outside the app. */
 import { screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 
@@ -106,7 +106,7 @@ test("an owner sets up a business, a new staff member works a shift, and the own
 
   await signInByCode(OWNER);
   await press("Team", "tab");
-  expect(await screen.findByRole("button", { name: /Tomas Stankus.*Since/ })).toBeVisible();
+  expect(await screen.findByRole("button", { name: "Tomas Stankus" })).toHaveTextContent(/Since/);
   await press("Tasks", "tab");
   expect(await screen.findByText("1 of 1 done")).toBeVisible();
   await press(TASK);

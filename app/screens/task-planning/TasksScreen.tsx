@@ -8,7 +8,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { useTemplates } from "@/hooks/task-planning/use-templates";
+import { useIsWithoutTasks } from "@/hooks/task-planning/use-templates";
 import { useBusinessDay } from "@/hooks/use-now";
 import { spacing } from "@/lib/theme";
 
@@ -21,7 +21,7 @@ export function TasksScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useBusinessDay();
-  const isNewLocation = useTemplates({ archived: false }).data?.length === 0;
+  const isWithoutTasks = useIsWithoutTasks();
   const [pane, setPane] = useState<(typeof PANES)[number]>("day");
   // Null follows the business day when it rolls over.
   const [chosenDay, setChosenDay] = useState<string | null>(null);
@@ -35,7 +35,7 @@ export function TasksScreen() {
     onPress: () => navigation.navigate("TaskEditor", { preset }),
   } as const;
 
-  if (isNewLocation) {
+  if (isWithoutTasks) {
     return (
       <Screen scroll header={<LocationHeader title={title} />}>
         <EmptyState

@@ -106,6 +106,11 @@ test("the checklist library", async ({ page, t, signIn, capture }) => {
   await getButton(page, t("common.cancel")).click();
   await getButton(page, t("checklists.create")).click();
   await capture("planning/checklist-new");
+  await page.getByLabel(t("checklists.editor.newItem")).pressSequentially("Mop\nLock up\n");
+  await expect(
+    page.getByLabel(t("checklists.editor.item", { number: 2 }), { exact: true }),
+  ).toHaveValue("Lock up");
+  await capture("planning/checklist-typed");
 });
 
 test("dragging reorders a checklist", async ({ page, t, signIn, capture }) => {
