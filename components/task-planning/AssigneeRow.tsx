@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/Banner";
+import { FieldError } from "@/components/ui/FieldError";
 import { ListRow } from "@/components/ui/ListRow";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { useAssigneeOptions } from "@/hooks/task-planning/use-assignee-options";
@@ -12,7 +13,6 @@ import type { Assignment } from "@/lib/task-planning/types";
 import type { Member } from "@/lib/team/members";
 import { MAX_UNSEARCHABLE_COUNT } from "@/lib/text";
 
-import { FieldError } from "./FieldError";
 import { LoadFailureNotice } from "./LoadFailureNotice";
 import { RoleTagSheet } from "./RoleTagSheet";
 import { RowNotice } from "./RowNotice";

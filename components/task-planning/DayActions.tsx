@@ -1,7 +1,7 @@
-import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EarlierTasksRow } from "@/components/tasks/EarlierTasksRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { ReasonSheet } from "@/components/ui/ReasonSheet";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -14,7 +14,6 @@ import { describeError } from "@/lib/i18n";
 /** The rows under a day's tasks: earlier overdue tasks, and skipping or reopening the day. */
 export function DayActions({ day, isClosed }: { day: string; isClosed: boolean }) {
   const { t, i18n } = useTranslation();
-  const navigation = useNavigation();
   const toast = useToast();
   const earlierCount = useOverdueGroups().data?.taskCount ?? 0;
   const { skipDay, reopenDay } = useDayClosure(day);
@@ -30,16 +29,7 @@ export function DayActions({ day, isClosed }: { day: string; isClosed: boolean }
   return (
     <>
       <RowGroup>
-        {earlierCount > 0 && (
-          <ListRow
-            icon="alert-circle"
-            iconTone="danger"
-            title={t("tasks.earlier.title")}
-            count={earlierCount}
-            countTone="danger"
-            onPress={() => navigation.navigate("EarlierTasks")}
-          />
-        )}
+        {earlierCount > 0 && <EarlierTasksRow taskCount={earlierCount} />}
         {isClosed ? (
           <ListRow
             icon="rotate-ccw"

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
+import { FieldError } from "@/components/ui/FieldError";
 import { IconText } from "@/components/ui/IconText";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -13,8 +14,6 @@ import { formatWeekday } from "@/lib/format";
 import { createRecurrence } from "@/lib/task-planning/schedule";
 import type { Recurrence } from "@/lib/task-planning/types";
 import { spacing } from "@/lib/theme";
-
-import { FieldError } from "./FieldError";
 
 const TYPES = ["none", "daily", "weekly", "monthly"] as const;
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];

@@ -20,6 +20,7 @@ import {
   tones,
 } from "@/lib/theme";
 
+import { FieldError } from "./FieldError";
 import { IconText } from "./IconText";
 import { Text } from "./Text";
 
@@ -98,13 +99,7 @@ export function TextField({
         />
         {trailing}
       </View>
-      {error ? (
-        <View role="alert" aria-live="polite">
-          <IconText icon="alert-circle" tone="danger">
-            {error}
-          </IconText>
-        </View>
-      ) : null}
+      <FieldError message={error} />
       {!error && hint ? <IconText>{hint}</IconText> : null}
     </View>
   );

@@ -1,6 +1,9 @@
 import { MINUTE_MS } from "../time-zone";
 import type { Task, TaskItem, TaskStatus } from "./types";
 
+/** As far ahead as the server generates recurring tasks. */
+export const GENERATED_DAY_COUNT = 7;
+
 export const UNDO_WINDOW_MS = 5 * MINUTE_MS;
 
 export function isFinished(task: Pick<Task, "status">): boolean {

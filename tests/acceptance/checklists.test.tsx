@@ -108,7 +108,8 @@ test("deleting a checklist in use is refused, naming its tasks", async () => {
   await press("Delete: Oven care");
 
   expect(await screen.findByText("“Oven care” is in use")).toBeVisible();
-  expect(screen.getAllByText("Deep-clean the oven").at(-1)).toBeVisible();
+  // Once on the checklist's card, and once in the refusal.
+  expect(screen.getAllByText("Deep-clean the oven")).toHaveLength(2);
   expect(screen.getByRole("button", { name: "Delete" })).toBeDisabled();
 });
 
@@ -129,6 +130,6 @@ test("an unused checklist is deleted", async () => {
   await press("Delete: Oven care");
   await press("Delete");
 
-  await waitFor(() => expect(screen.queryByText("Oven care")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("Oven care")).not.toBeOnTheScreen());
   expect(await (await signInManager(server)).findChecklist("Oven care")).toBeUndefined();
 });

@@ -98,7 +98,7 @@ test("a paused template leaves the day's list until it is resumed", async () => 
   await runTemplateAction("Order coffee beans", /^Pause/);
   await waitForCardText(/^Order coffee beans/, /Paused/);
   await press("By day", "radio");
-  await waitFor(() => expect(queryCard(/^Order coffee beans/)).toBeNull());
+  await waitFor(() => expect(queryCard(/^Order coffee beans/)).not.toBeOnTheScreen());
 
   await press("Templates", "radio");
   await runTemplateAction("Order coffee beans", /^Resume/);
@@ -111,7 +111,7 @@ test("an archived template is restored from the archive", async () => {
   const manager = await signInManager(server);
   await openTemplates();
   await runTemplateAction("Close the till", /^Archive$/);
-  await waitFor(() => expect(queryCard(/^Close the till/)).toBeNull());
+  await waitFor(() => expect(queryCard(/^Close the till/)).not.toBeOnTheScreen());
   await press("Archived tasks");
   await runTemplateAction("Close the till", /^Restore/);
 

@@ -26,10 +26,8 @@ import {
   filterByAssignment,
   filterByStatus,
 } from "@/lib/task-planning/day-filter";
+import { GENERATED_DAY_COUNT } from "@/lib/tasks/rules";
 import { spacing } from "@/lib/theme";
-
-/** As far ahead as the server generates recurring tasks. */
-const GENERATED_DAY_COUNT = 7;
 
 type DayPaneProps = {
   day: string;

@@ -14,10 +14,8 @@ import { useDayTasks } from "@/hooks/tasks/use-day-tasks";
 import { useBusinessDay } from "@/hooks/use-now";
 import { addDays } from "@/lib/business-day";
 import { formatDay } from "@/lib/format";
+import { GENERATED_DAY_COUNT } from "@/lib/tasks/rules";
 import { spacing } from "@/lib/theme";
-
-/** As far ahead as the server generates recurring tasks. */
-const DAY_COUNT = 7;
 
 export function ComingDaysScreen() {
   const { t, i18n } = useTranslation();
@@ -25,7 +23,7 @@ export function ComingDaysScreen() {
   const [day, setDay] = useState(() => addDays(today, 1));
   const query = useDayTasks(day);
   const tasks = query.data?.items.filter((task) => task.isOwn) ?? [];
-  const days = Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, index + 1));
+  const days = Array.from({ length: GENERATED_DAY_COUNT }, (_, index) => addDays(today, index + 1));
 
   const header = (
     <View style={styles.header}>

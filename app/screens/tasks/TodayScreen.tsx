@@ -7,6 +7,7 @@ import { ShiftStatusSection } from "@/components/clock/ShiftStatusSection";
 import { LocationHeader } from "@/components/navigation/LocationHeader";
 import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { ClosedDayBanner } from "@/components/tasks/ClosedDayBanner";
+import { EarlierTasksRow } from "@/components/tasks/EarlierTasksRow";
 import { TaskSectionList } from "@/components/tasks/TaskSectionList";
 import { TodaySummary } from "@/components/tasks/TodaySummary";
 import { ListRow } from "@/components/ui/ListRow";
@@ -74,16 +75,7 @@ export function TodayScreen() {
             onPress={() => navigation.navigate("Tabs", { screen: "Tasks" })}
           />
         )}
-        {earlierCount > 0 && (
-          <ListRow
-            icon="alert-circle"
-            iconTone="danger"
-            title={t("tasks.earlier.title")}
-            count={earlierCount}
-            countTone="danger"
-            onPress={() => navigation.navigate("EarlierTasks")}
-          />
-        )}
+        {earlierCount > 0 && <EarlierTasksRow taskCount={earlierCount} />}
         <ListRow
           icon="calendar"
           title={t("tasks.coming.title")}

@@ -1,8 +1,7 @@
 import { View } from "react-native";
 
-import { IconText } from "@/components/ui/IconText";
+import { IconText } from "./IconText";
 
-/** The validation error of a control that is not a text field. */
 export function FieldError({ message }: { message?: string }) {
   if (!message) return null;
   return (
