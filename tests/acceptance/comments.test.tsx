@@ -5,58 +5,33 @@ import { openBrowserAsync } from "expo-web-browser";
 import * as commentActions from "@/lib/comments/actions";
 import { createPhone, fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { findDemoThread } from "@/tests/support/demo-thread";
+import {
+  chooseAction,
+  COMPOSER,
+  openThread,
+  sendComment,
+  waitUntilGone,
+} from "@/tests/support/thread-screen";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
 const server = setUpServer();
-const COMPOSER = "Write a comment";
 const MARTAS_TEXT = "Engineer comes at 14:00. Use the right one.";
 
-/** Rūta opens the thread on her phone. Marta, a manager, uses the API. */
-async function openThread(title?: string) {
-  const marta = await server.signIn("manager@example.com");
-  const thread = await findDemoThread(marta, title);
-  const phone = await createPhone(server, "staff@example.com");
-  async function restart() {
-    await phone.launch();
-    await screen.findByRole("tab", { name: "More" });
-    phone.controls.tapPush(thread.push);
-    await screen.findByLabelText(COMPOSER);
-  }
-  await restart();
-  await screen.findByText(/Barista, managers/);
-  await screen.findByRole("button", { name: "Mute this thread" });
-  return { marta, thread, controls: phone.controls, restart };
-}
-
-async function send(text: string) {
-  await fillField(COMPOSER, text);
-  await press("Send");
-  await screen.findByText(text);
-}
-
-async function chooseAction(text: string, action: string, role: "button" | "checkbox" = "button") {
-  fireEvent(await screen.findByText(text), "longPress");
-  await press(action, role);
-}
-
-const waitUntilGone = (text: string | RegExp) =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull());
-
 test("a conversation survives going offline and a restart, and each comment arrives once", async () => {
-  const { marta, thread, controls, restart } = await openThread();
+  const { marta, thread, controls, restart } = await openThread(server);
   await thread.post("How is the grind?");
   await chooseAction("How is the grind?", "Reply");
   await screen.findByRole("button", { name: "Cancel the reply" });
-  await send("A bit slow");
+  await sendComment("A bit slow");
   await waitUntilGone("Sending…");
 
   controls.setOnline(false);
   await press("Add a photo");
   await press("Take a photo");
   await screen.findByRole("button", { name: "Remove photo 1" });
-  await send("Here is the puck");
-  await send("Shall I go coarser?");
+  await sendComment("Here is the puck");
+  await sendComment("Shall I go coarser?");
   await thread.post("Send me a photo");
   await restart();
   expect(await screen.findAllByText("Waiting for a connection")).toHaveLength(2);
@@ -78,7 +53,7 @@ test("a conversation survives going offline and a restart, and each comment arri
 });
 
 test("a comment whose response was lost is not posted twice", async () => {
-  const { thread } = await openThread();
+  const { thread } = await openThread(server);
   const deviceFetch = globalThis.fetch;
   let postCount = 0;
   globalThis.fetch = async (input, init) => {
@@ -86,7 +61,7 @@ test("a comment whose response was lost is not posted twice", async () => {
     if ((input as Request).method === "POST" && ++postCount === 1) throw new TypeError("Lost");
     return response;
   };
-  await send("Only once");
+  await sendComment("Only once");
 
   await waitFor(() => expect(postCount).toBe(2));
   expect((await thread.listTexts()).slice(4)).toEqual(["Only once"]);
@@ -94,10 +69,10 @@ test("a comment whose response was lost is not posted twice", async () => {
 });
 
 test("a pending comment can be removed", async () => {
-  const { thread, controls } = await openThread();
+  const { thread, controls } = await openThread(server);
   controls.setOnline(false);
-  await send("Wrong task");
-  await send("Right task");
+  await sendComment("Wrong task");
+  await sendComment("Right task");
   await chooseAction("Wrong task", "Remove");
   await screen.findByText("Remove this unsent comment?");
   await press("Remove");
@@ -108,9 +83,9 @@ test("a pending comment can be removed", async () => {
 });
 
 test("a rejected comment stays with its text and the reason", async () => {
-  const { marta, thread, controls } = await openThread();
+  const { marta, thread, controls } = await openThread(server);
   controls.setOnline(false);
-  await send("Still here");
+  await sendComment("Still here");
   const rutaId = (await thread.load()).items.at(-1)!.authorId;
   await marta.patch(`/members/${rutaId}`, { roleTags: [] });
   controls.setOnline(true);
@@ -120,7 +95,7 @@ test("a rejected comment stays with its text and the reason", async () => {
 });
 
 test("another person's edit, reaction and deletion appear on the open thread", async () => {
-  const { marta, thread } = await openThread();
+  const { marta, thread } = await openThread(server);
   const { id } = await thread.post("At noon");
   await screen.findByText("At noon");
 
@@ -135,7 +110,7 @@ test("another person's edit, reaction and deletion appear on the open thread", a
 });
 
 test("the thread opens at the New divider and is marked read", async () => {
-  const { thread } = await openThread();
+  const { thread } = await openThread(server);
 
   expect(await screen.findByText("New")).toBeVisible();
   expect(screen.getByText(/Jonas checked “Flush both group heads”/)).toBeVisible();
@@ -166,7 +141,7 @@ test("reading a thread clears the unread count on Task detail and on the task's 
 });
 
 test("a draft survives a restart", async () => {
-  const { restart } = await openThread();
+  const { restart } = await openThread(server);
   await fillField(COMPOSER, "Half a thought");
   await restart();
 
@@ -174,7 +149,7 @@ test("a draft survives a restart", async () => {
 });
 
 test("a chosen mention pushes to that person, and the first comment asks for push", async () => {
-  const { controls } = await openThread();
+  const { controls } = await openThread(server);
   await fillField(COMPOSER, "Please look @andr");
   await press(/Andrius Norkus/);
   await screen.findByDisplayValue("Please look @Andrius ");
@@ -188,7 +163,7 @@ test("a chosen mention pushes to that person, and the first comment asks for pus
 });
 
 test("the limit counts code points, and blocks sending past it", async () => {
-  await openThread();
+  await openThread(server);
   await fillField(COMPOSER, ` ${"😀".repeat(2000)} `);
   await screen.findByText("2000 / 2000");
   expect(screen.getByRole("button", { name: "Send" })).toBeEnabled();
@@ -199,7 +174,7 @@ test("the limit counts code points, and blocks sending past it", async () => {
 });
 
 test("the author edits and deletes a comment", async () => {
-  const { thread } = await openThread();
+  const { thread } = await openThread(server);
   await chooseAction("Got it, thanks.", "Edit");
   fireEvent.changeText(await screen.findByDisplayValue("Got it, thanks."), "Done, thanks.");
   await press("Save");
@@ -213,7 +188,7 @@ test("the author edits and deletes a comment", async () => {
 });
 
 test("rapid reaction taps end in the last state", async () => {
-  const { thread } = await openThread();
+  const { thread } = await openThread(server);
   await chooseAction(MARTAS_TEXT, "Thanks", "checkbox");
   await press("Thanks: Rūta Kazlauskaitė", "checkbox");
   await chooseAction(MARTAS_TEXT, "Done", "checkbox");
@@ -224,7 +199,7 @@ test("rapid reaction taps end in the last state", async () => {
 });
 
 test("a link opens in the browser", async () => {
-  const { thread } = await openThread();
+  const { thread } = await openThread(server);
   await thread.post("Read https://example.com/grinder.");
   await press("https://example.com/grinder", "link");
 
@@ -232,7 +207,7 @@ test("a link opens in the browser", async () => {
 });
 
 test("a screen reader can run a comment's actions", async () => {
-  await openThread();
+  await openThread(server);
   const nativeEvent = { actionName: "copy" };
   fireEvent(await screen.findByText(MARTAS_TEXT), "accessibilityAction", { nativeEvent });
 
@@ -241,7 +216,7 @@ test("a screen reader can run a comment's actions", async () => {
 });
 
 test("a comment marked Show next time is pinned on the next instance", async () => {
-  const { marta, thread } = await openThread("Close the till");
+  const { marta, thread } = await openThread(server, "Close the till");
   expect(await screen.findByText(/We are low on €1 coins/)).toBeVisible();
 
   await fillField(COMPOSER, "The safe sticks");
@@ -279,7 +254,7 @@ test("a photo taken before Android killed the app returns to the draft", async (
 });
 
 test("a blocked camera leads to the settings", async () => {
-  const { controls } = await openThread();
+  const { controls } = await openThread(server);
   controls.setPermission("camera", "blocked");
   await press("Add a photo");
   await press("Take a photo");
@@ -291,7 +266,7 @@ test("a blocked camera leads to the settings", async () => {
 test("typing in the composer re-renders no comment row", async () => {
   // Each render of a row lists its actions.
   const listActions = jest.spyOn(commentActions, "listCommentActions");
-  const { controls } = await openThread();
+  const { controls } = await openThread(server);
   controls.setOnline(false);
   await screen.findByText("Offline. Showing saved data.");
   await fillField(COMPOSER, "I");
