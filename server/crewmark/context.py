@@ -3,10 +3,10 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
-from functools import cache
+from functools import cache, cached_property
 from typing import Any, TypeVar
 
-from sqlalchemy import CursorResult, Executable, Select, bindparam, select
+from sqlalchemy import Connection, CursorResult, Executable, Select, bindparam, select
 from sqlalchemy.orm import Session
 
 from crewmark.business_day import BusinessCalendar
@@ -63,6 +63,10 @@ class TransactionContext:
     # Sent after the commit, and discarded on a rollback.
     pushes: list[PushMessage] = field(default_factory=list, kw_only=True)
 
+    @cached_property
+    def _connection(self) -> Connection:
+        return self.session.connection()
+
     def insert(self, record: Base) -> None:
         """Insert at once, so that defaults are filled in and later rows can reference it."""
         self.session.add(record)
@@ -79,7 +83,7 @@ class TransactionContext:
         """Run a statement that returns no ORM objects, without the ORM's cost per call."""
         if self.session.autoflush:
             self.session.flush()
-        return self.session.connection().execute(statement, parameters)
+        return self._connection.execute(statement, parameters)
 
     def fetch_dicts(
         self, statement: Executable, parameters: StatementParameters

@@ -1,6 +1,6 @@
 """A member's own state in a thread: the read marker and muting."""
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 
 from crewmark.comments.models import Comment, ThreadParticipant
 from crewmark.context import RequestContext, TransactionContext
@@ -8,9 +8,13 @@ from crewmark.errors import NotFoundError
 from crewmark.notifications.outbox import mark_task_notifications_read
 from crewmark.tasks.visibility import require_task
 
-PARTICIPANT_QUERY = select(ThreadParticipant).where(
-    ThreadParticipant.task_id == bindparam("task_id"),
-    ThreadParticipant.membership_id == bindparam("membership_id"),
+COMMENTER_UPDATE = (
+    update(ThreadParticipant)
+    .where(
+        ThreadParticipant.task_id == bindparam("thread_id"),
+        ThreadParticipant.membership_id == bindparam("author_id"),
+    )
+    .values(has_commented=True)
 )
 UNREAD_QUERY = (
     select(Comment.id)
@@ -27,13 +31,19 @@ UNREAD_QUERY = (
 def get_or_create_participant(
     context: TransactionContext, task_id: str, membership_id: str
 ) -> ThreadParticipant:
-    participant = context.session.scalar(
-        PARTICIPANT_QUERY, {"task_id": task_id, "membership_id": membership_id}
-    )
+    participant = context.session.get(ThreadParticipant, (task_id, membership_id))
     if not participant:
         participant = ThreadParticipant(task_id=task_id, membership_id=membership_id)
         context.insert(participant)
     return participant
+
+
+def record_commenter(context: TransactionContext, task_id: str, author_id: str) -> None:
+    result = context.execute(COMMENTER_UPDATE, {"thread_id": task_id, "author_id": author_id})
+    if result.rowcount == 0:
+        context.insert(
+            ThreadParticipant(task_id=task_id, membership_id=author_id, has_commented=True)
+        )
 
 
 def advance_read_marker(context: RequestContext, task_id: str, comment_id: str) -> None:

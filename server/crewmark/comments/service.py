@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import bindparam, update
 
 from crewmark.comments.models import Comment, CommentThread, ReactionKind
-from crewmark.comments.participation import get_or_create_participant
+from crewmark.comments.participation import record_commenter
 from crewmark.comments.recipients import build_deliveries, notify_added_mentions
 from crewmark.comments.responses import build_comment_response
 from crewmark.comments.schemas import CommentCreate, CommentResponse, CommentUpdate
@@ -27,7 +27,6 @@ COUNT_UPDATE = (
     update(CommentThread)
     .where(CommentThread.task_id == bindparam("id"))
     .values(comment_count=CommentThread.comment_count + bindparam("change"))
-    .returning(CommentThread.task_id)
 )
 
 
@@ -62,7 +61,7 @@ def create_comment(context: RequestContext, task_id: str, body: CommentCreate) -
     for path in comment.photo_paths:
         attach_media(context, member, path, MediaKind.PHOTO, record_id=comment.id, task_id=task.id)
     change_comment_count(context, task.id, 1)
-    get_or_create_participant(context, task.id, member.id).has_commented = True
+    record_commenter(context, task.id, member.id)
     create_notifications(context, build_deliveries(context, task, roster, member, comment))
     return build_comment_response(context, comment)
 
@@ -150,5 +149,5 @@ def apply_content(comment: Comment, body: CommentUpdate, viewers: Sequence[Roste
 
 
 def change_comment_count(context: RequestContext, task_id: str, change: int) -> None:
-    if not context.execute(COUNT_UPDATE, {"id": task_id, "change": change}).scalar():
+    if context.execute(COUNT_UPDATE, {"id": task_id, "change": change}).rowcount == 0:
         context.insert(CommentThread(task_id=task_id, comment_count=change))
