@@ -141,7 +141,7 @@ export const inputTypography = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16 } as const;
 
-export const radius = { tile: 8, control: 10, card: 12, hero: 16, sheet: 24, full: 999 } as const;
+export const radius = { tile: 8, control: 10, card: 12, panel: 16, sheet: 24, full: 999 } as const;
 
 export const sizes = {
   touchTarget: 44,

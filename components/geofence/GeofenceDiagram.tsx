@@ -120,7 +120,7 @@ function PositionTrace({ center, position, color }: DiagramLayout & { color: str
 }
 
 const styles = StyleSheet.create({
-  panel: { borderRadius: radius.hero, backgroundColor: colors.brand, overflow: "hidden" },
+  panel: { borderRadius: radius.panel, backgroundColor: colors.brand, overflow: "hidden" },
   drawing: { position: "absolute" },
   pin: {
     position: "absolute",

@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
   frame: {
     borderWidth: 1,
     borderColor: colors.outline,
-    borderRadius: radius.hero,
+    borderRadius: radius.panel,
     overflow: "hidden",
   },
   map: { height: MAP_HEIGHT },

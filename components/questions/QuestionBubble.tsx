@@ -19,7 +19,7 @@ const styles = StyleSheet.create({
     maxWidth: "85%",
     paddingHorizontal: spacing.md + 2,
     paddingVertical: spacing.sm + 2,
-    borderRadius: radius.hero,
+    borderRadius: radius.panel,
     borderBottomRightRadius: spacing.xs,
     backgroundColor: colors.brand,
   },

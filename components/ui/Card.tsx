@@ -76,7 +76,7 @@ export function Card({
       style={[
         styles.card,
         { backgroundColor: background, borderColor: border },
-        (rings || tone === "brand") && styles.hero,
+        (rings || tone === "brand") && styles.panel,
         style,
       ]}
     >
@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.card,
     overflow: "hidden",
   },
-  hero: { borderRadius: radius.hero },
+  panel: { borderRadius: radius.panel },
   rings: { top: -138, right: -126 },
   statusBar: { width: sizes.statusBar },
   body: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },

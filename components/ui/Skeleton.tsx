@@ -42,7 +42,7 @@ export function Skeleton({ shape = "list", count = 4, padded = false }: Skeleton
       {shape === "detail" && (
         <>
           <View style={styles.title} />
-          <View style={styles.hero} />
+          <View style={styles.panel} />
         </>
       )}
       {shape === "cards" ? (
@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   container: { gap: spacing.md },
   padded: { paddingHorizontal: spacing.gutter },
   title: { width: "65%", height: 28, borderRadius: radius.tile, backgroundColor: colors.track },
-  hero: { height: 96, borderRadius: radius.hero, backgroundColor: colors.track },
+  panel: { height: 96, borderRadius: radius.panel, backgroundColor: colors.track },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
   avatar: {
     width: sizes.iconTile,

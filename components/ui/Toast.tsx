@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     minHeight: sizes.button,
     padding: spacing.xs + 2,
-    borderRadius: radius.hero,
+    borderRadius: radius.panel,
     boxShadow: shadows.floating,
   },
   content: {
