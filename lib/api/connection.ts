@@ -16,6 +16,11 @@ type RequestControls = {
 
 type RequestLimits = { timeoutMs?: number; signal?: AbortSignal | null };
 
+/** On Android, expo/fetch's `text()` never settles if the connection drops during the body. */
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_, reject) => signal.addEventListener("abort", reject));
+}
+
 /** Runs one request under a timeout. Every failure becomes an `ApiError`. */
 export async function runRequest<Result>(
   send: (controls: RequestControls) => Promise<Result>,
@@ -31,7 +36,10 @@ export async function runRequest<Result>(
   }
   signal?.addEventListener("abort", abort);
   try {
-    const result = await send({ signal: controller.signal, restartTimeout });
+    const result = await Promise.race([
+      send({ signal: controller.signal, restartTimeout }),
+      rejectOnAbort(controller.signal),
+    ]);
     serverReachability.setState(true);
     return result;
   } catch (cause) {

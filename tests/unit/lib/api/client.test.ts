@@ -87,6 +87,14 @@ test("a call with no answer times out after 15 seconds", async () => {
   expect(Date.now() - startedAt).toBe(15_000);
 });
 
+test("a call times out when the body never ends and ignores the abort", async () => {
+  const response = createResponse(200, {});
+  response.text = response.json = () => new Promise<never>(() => {});
+  fetchMock.mockResolvedValue(response);
+
+  expect(await settle(createApi().get("/health"))).toMatchObject({ code: "timeout" });
+});
+
 test("offline, a call fails without a request", async () => {
   onlineManager.setOnline(false);
 
