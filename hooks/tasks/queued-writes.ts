@@ -1,7 +1,7 @@
 import { hasErrorCode } from "@/lib/api/errors";
 import { formatTime } from "@/lib/format";
 import { describeError, i18n } from "@/lib/i18n";
-import { uploadPhotos } from "@/lib/media/upload-photos";
+import { sendWithPhotos } from "@/lib/media/upload-photos";
 import type { QueuedWrite, QueueEntry, SendContext } from "@/lib/offline-queue/types";
 import type { TaskAction } from "@/lib/tasks/changes";
 import type { ServerTask } from "@/lib/tasks/types";
@@ -28,10 +28,13 @@ async function sendAction(
       return api.post("/tasks/{task_id}/complete", { params, body: { id, occurredAt } });
     case "undo":
       return api.post("/tasks/{task_id}/undo", { params, body: { id, occurredAt } });
-    case "photo": {
-      const [photoPath = ""] = await uploadPhotos<typeof payload>({ ...entry, payload }, context);
-      return api.put("/tasks/{task_id}/photo", { params, body: { photoPath, occurredAt } });
-    }
+    case "photo":
+      return sendWithPhotos<typeof payload, ServerTask>(
+        { ...entry, payload },
+        context,
+        ([photoPath = ""]) =>
+          api.put("/tasks/{task_id}/photo", { params, body: { photoPath, occurredAt } }),
+      );
   }
 }
 

@@ -1,4 +1,5 @@
 import type { LocalFile } from "../adapters/types";
+import { hasErrorCode } from "../api/errors";
 import type { QueueEntry, SendContext } from "../offline-queue/types";
 
 export type PhotoPayload = {
@@ -7,8 +8,28 @@ export type PhotoPayload = {
   photoPaths: string[];
 };
 
-/** The upload step of a queued write. A retry continues after the last finished photo. */
-export async function uploadPhotos<Payload extends PhotoPayload>(
+/**
+ * Uploads a queued write's photos and passes their paths to `attach`. The server deletes an upload
+ * that stays unattached, so photos from an earlier attempt are uploaded again when it has lost one.
+ */
+export async function sendWithPhotos<Payload extends PhotoPayload, Result>(
+  entry: QueueEntry<Payload>,
+  context: SendContext<Payload>,
+  attach: (photoPaths: string[]) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await attach(await uploadPhotos(entry, context));
+  } catch (error) {
+    if (!hasErrorCode(error, "media_not_found") || entry.payload.photoPaths.length === 0)
+      throw error;
+    const payload = { ...entry.payload, photoPaths: [] };
+    await context.savePayload(payload);
+    return attach(await uploadPhotos({ ...entry, payload }, context));
+  }
+}
+
+/** A retry continues after the last finished photo. */
+async function uploadPhotos<Payload extends PhotoPayload>(
   { payload, locationId }: QueueEntry<Payload>,
   { api, savePayload, reportProgress }: SendContext<Payload>,
 ): Promise<string[]> {
