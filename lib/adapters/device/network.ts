@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 
 import type { NetworkAdapter } from "../types";
 
@@ -6,7 +7,18 @@ import type { NetworkAdapter } from "../types";
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network: NetworkAdapter = {
-  // An unknown state counts as online, so that requests are attempted.
-  subscribe: (listener) =>
-    NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false)),
+  subscribe(listener) {
+    // An unknown state counts as online, so that requests are attempted.
+    const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
+      listener(isConnected !== false),
+    );
+    // iOS reports no change that happens in the background, which would leave the app offline.
+    const appStateSubscription = AppState.addEventListener("change", (status) => {
+      if (status === "active") NetInfo.refresh().catch(console.warn);
+    });
+    return () => {
+      unsubscribe();
+      appStateSubscription.remove();
+    };
+  },
 };

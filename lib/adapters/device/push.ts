@@ -1,3 +1,4 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
@@ -6,6 +7,8 @@ import { toPermissionStatus } from "./permissions";
 
 /** Must equal `defaultChannel` in app.config.ts. */
 const ANDROID_CHANNEL_ID = "default";
+const PERMISSION_REQUESTED_KEY = "crewmark.push-permission-requested";
+const LAST_TAP_KEY = "crewmark.last-push-tap";
 
 export const push: PushAdapter = {
   async configure(androidChannelName) {
@@ -26,8 +29,18 @@ export const push: PushAdapter = {
     }
   },
 
-  getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
-  requestPermission: async () => toPermissionStatus(await Notifications.requestPermissionsAsync()),
+  async getPermission() {
+    const status = toPermissionStatus(await Notifications.getPermissionsAsync());
+    // Android 13 and later report `denied` before the first prompt too.
+    const isUnasked =
+      status === "denied" && !(await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY));
+    return isUnasked ? "undetermined" : status;
+  },
+
+  async requestPermission() {
+    await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, "true").catch(console.warn);
+    return toPermissionStatus(await Notifications.requestPermissionsAsync());
+  },
 
   async getDeviceToken() {
     try {
@@ -41,17 +54,21 @@ export const push: PushAdapter = {
 
   subscribeToTaps(listener) {
     let lastIdentifier: string | undefined;
-    function reportTap({ notification }: Notifications.NotificationResponse) {
+    async function reportTap({ notification }: Notifications.NotificationResponse) {
+      const { identifier } = notification.request;
       Notifications.clearLastNotificationResponse();
       // The tap that launched the app can also arrive as an event.
-      if (notification.request.identifier === lastIdentifier) return;
-      lastIdentifier = notification.request.identifier;
+      if (identifier === lastIdentifier) return;
+      lastIdentifier = identifier;
+      // Android repeats the launch intent whenever it recreates the activity, as after the camera.
+      if (identifier === (await AsyncStorage.getItem(LAST_TAP_KEY))) return;
       listener(getPushData(notification));
+      AsyncStorage.setItem(LAST_TAP_KEY, identifier).catch(console.warn);
     }
 
     const subscription = Notifications.addNotificationResponseReceivedListener(reportTap);
     const launchResponse = Notifications.getLastNotificationResponse();
-    if (launchResponse) reportTap(launchResponse);
+    if (launchResponse) void reportTap(launchResponse);
     return () => subscription.remove();
   },
 

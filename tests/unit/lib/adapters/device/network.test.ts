@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+import { AppState } from "react-native";
 
 import { network } from "@/lib/adapters/device/network";
 
@@ -17,4 +18,14 @@ test.each([
   jest.mocked(NetInfo.addEventListener).mock.lastCall![0]({ isConnected } as any);
 
   expect(listener).toHaveBeenCalledWith(isOnline);
+});
+
+test("the state is read again when the app returns to the foreground", () => {
+  network.subscribe(jest.fn());
+  const [, changeAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+  changeAppState("background");
+  changeAppState("active");
+
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
