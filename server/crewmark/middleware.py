@@ -44,6 +44,8 @@ class RequestLogMiddleware:
                 headers = MutableHeaders(scope=message)
                 headers["X-Request-Id"] = request_id
                 headers["X-Server-Time"] = self.clock.get_now().isoformat(timespec="milliseconds")
+                # iOS would keep responses in its HTTP cache, which signing out does not clear.
+                headers.setdefault("Cache-Control", "no-store")
             await send(message)
 
         with structlog.contextvars.bound_contextvars(request_id=request_id):

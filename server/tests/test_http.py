@@ -21,6 +21,10 @@ def test_a_response_carries_the_servers_time(server):
     assert server.client.get("/health").headers["X-Server-Time"] == "2027-01-11T06:00:00.000+00:00"
 
 
+def test_a_response_is_not_cacheable_by_default(server):
+    assert server.client.get("/health").headers["Cache-Control"] == "no-store"
+
+
 def test_an_unknown_path_has_the_error_body(server):
     assert read_error(server.client.get("/missing")) == (404, "not_found")
 
