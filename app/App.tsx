@@ -21,7 +21,8 @@ export function App({ adapters }: { adapters: Adapters }) {
           <KeyboardProvider>
             <StatusBar style="dark" />
             <ToastProvider>
-              <ErrorBoundary>
+              {/* The splash screen would cover the fallback after an error in the first render. */}
+              <ErrorBoundary onError={SplashScreen.hide}>
                 <SessionGate />
               </ErrorBoundary>
             </ToastProvider>

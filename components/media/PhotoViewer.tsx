@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
+import { useCloseOnBlur } from "@/hooks/use-close-on-blur";
 import type { PhotoSource } from "@/lib/media/types";
 import { colors, radius, spacing } from "@/lib/theme";
 
@@ -23,10 +24,11 @@ export function PhotoViewer({ photos, index, onIndexChange }: PhotoViewerProps) 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const photo = index === null ? undefined : photos[index];
+  const close = () => onIndexChange(null);
+  useCloseOnBlur(photo !== undefined, close);
   if (index === null || !photo) return null;
 
   const label = t("media.photoNumber", { number: index + 1, total: photos.length });
-  const close = () => onIndexChange(null);
   const handleSwipe = (direction: SwipeDirection) => {
     if (direction === "vertical") return close();
     const nextIndex = index + (direction === "left" ? 1 : -1);

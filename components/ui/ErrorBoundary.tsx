@@ -6,12 +6,18 @@ import { colors } from "@/lib/theme";
 
 import { ErrorState } from "./ErrorState";
 
+type ErrorBoundaryProps = { children: ReactNode; onError?: () => void };
+
 /** Replaces children that throw while rendering with Retry. Its fallback needs no provider. */
-export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  componentDidCatch() {
+    this.props.onError?.();
   }
 
   render() {

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useCloseOnBlur } from "@/hooks/use-close-on-blur";
 import { useEntranceOffset } from "@/hooks/use-entrance-offset";
 import { colors, radius, spacing } from "@/lib/theme";
 
@@ -16,7 +17,7 @@ const ENTRANCE_DISTANCE = 160;
 
 export type SheetProps = {
   visible: boolean;
-  /** Called for the close button, a tap outside and Android's back button. */
+  /** Called for the close button, a tap outside, Android's back button and a change of screen. */
   onClose: () => void;
   /** Called once the sheet is gone. Only then can iOS present a camera, a share dialog or another sheet. */
   onDismissed?: () => void;
@@ -34,6 +35,7 @@ export type SheetProps = {
 };
 
 export function Sheet(props: SheetProps) {
+  useCloseOnBlur(props.visible, props.onClose);
   return (
     <Modal
       visible={props.visible}

@@ -73,6 +73,22 @@ test("an error boundary renders its children again on Retry", async () => {
   expect(screen.getByText("Recovered")).toBeOnTheScreen();
 });
 
+test("an error boundary reports an error in the first render", () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const onError = jest.fn();
+  const Child = () => {
+    throw new Error("Render failed");
+  };
+
+  render(
+    <ErrorBoundary onError={onError}>
+      <Child />
+    </ErrorBoundary>,
+  );
+
+  expect(onError).toHaveBeenCalledTimes(1);
+});
+
 describe("DayStepper", () => {
   function renderDayStepper() {
     const onChange = jest.fn();
