@@ -50,7 +50,8 @@ function renderSpan(token: MarkdownToken, depth: number): ReactNode {
     case "image":
     case "escape":
     case "text":
-      return children || token.text;
+      // The no-break space keeps "5 °C" on one line.
+      return children || token.text.replaceAll(" °", "\u00a0°");
     // HTML stays text, so that a placeholder such as <guest name> is still read.
     default:
       return token.raw;

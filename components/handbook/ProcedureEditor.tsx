@@ -70,6 +70,11 @@ export function ProcedureEditor({ procedure }: { procedure?: Procedure }) {
     };
   }
 
+  // A new procedure shows it first, because Ask relies on the language being right.
+  const languageRow = (
+    <LanguageRow value={language} onChange={(code) => editor.changeDraft({ language: code })} />
+  );
+
   return (
     <>
       <EditorLayout
@@ -82,14 +87,16 @@ export function ProcedureEditor({ procedure }: { procedure?: Procedure }) {
           />
         }
         aboveFields={
-          procedure ? <SourceNotice procedure={procedure} /> : <ImportChoices language={language} />
+          procedure ? (
+            <SourceNotice procedure={procedure} />
+          ) : (
+            <>
+              <ImportChoices language={language} />
+              {languageRow}
+            </>
+          )
         }
-        belowFields={
-          <LanguageRow
-            value={language}
-            onChange={(code) => editor.changeDraft({ language: code })}
-          />
-        }
+        belowFields={procedure && languageRow}
         actions={
           <ButtonRow
             buttons={[

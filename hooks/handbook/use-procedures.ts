@@ -6,7 +6,6 @@ import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import type { ApiClient } from "@/lib/api/client";
 import type { ProcedureSummary } from "@/lib/handbook/procedures";
 import { LANGUAGE_NAMES, LANGUAGES } from "@/lib/i18n";
-import { MINUTE_MS } from "@/lib/time-zone";
 
 const PAGE_SIZE = 200;
 const SEARCH_DELAY_MS = 250;
@@ -57,7 +56,7 @@ export function useTextSearch(search: string) {
     enabled: text !== "",
     placeholderData: text === "" ? undefined : keepPreviousData,
     networkMode: "always",
-    gcTime: MINUTE_MS,
+    gcTime: 0,
     meta: { persistence: "never" },
   });
   return { ids: data ?? [], isSearching: isFetching || text !== search, hasFailed: isError };

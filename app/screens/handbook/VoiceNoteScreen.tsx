@@ -62,6 +62,13 @@ export function VoiceNoteScreen({ route }: StaticScreenProps<{ language: string 
     }
     return (
       <>
+        <EmptyState
+          compact
+          tone="success"
+          icon="check"
+          title={t("handbook.voice.recordedTitle")}
+          message={t("handbook.voice.recordedMessage")}
+        />
         {importState.stage === "failed" && (
           <Banner tone="danger" message={describeError(importState.error)} />
         )}

@@ -71,7 +71,7 @@ export const texts = {
   },
   conflict: {
     title: "Someone saved a newer edit",
-    message: "Nothing is lost. Choose what to keep.",
+    message: "Both texts are below. Choose what to keep.",
     yourText: "Your text",
     combine: "Combine both in the editor",
     theirs: "Use theirs",
@@ -120,6 +120,8 @@ export const texts = {
     tip: "Say one step at a time, with a short pause after each.",
     record: "Start recording",
     stop: "Stop recording",
+    recordedTitle: "Recording ready",
+    recordedMessage: "Listen to it, and check the language you spoke in.",
     recordAgain: "Record again",
     createDraft: "Turn into a draft",
     processing: "Writing down your steps",

@@ -76,11 +76,11 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   },
   conflict: {
     title: "Jau išsaugotas naujesnis tekstas",
-    message: "Niekas nedingo. Pasirinkite, ką palikti.",
+    message: "Žemiau – abu tekstai. Pasirinkite, ką palikti.",
     yourText: "Jūsų tekstas",
     combine: "Sujungti abu tekstus",
-    theirs: "Palikti aną",
-    mine: "Saugoti mano",
+    theirs: "Palikti kolegos",
+    mine: "Palikti mano",
   },
   versions: {
     title: "Kitos kalbos",
@@ -126,6 +126,8 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     tip: "Sakykite po vieną žingsnį ir po kiekvieno trumpai stabtelėkite.",
     record: "Pradėti įrašyti",
     stop: "Baigti įrašyti",
+    recordedTitle: "Įrašas paruoštas",
+    recordedMessage: "Perklausykite ir patikrinkite, ar pasirinkta tinkama kalba.",
     recordAgain: "Įrašyti iš naujo",
     createDraft: "Sukurti juodraštį",
     processing: "Žingsniai užrašomi",

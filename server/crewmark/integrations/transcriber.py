@@ -1,3 +1,4 @@
+import re
 import wave
 from collections.abc import Awaitable, Callable
 from functools import cache
@@ -15,6 +16,9 @@ from crewmark.workers import run_in_worker
 SAMPLE_RATE = 16_000
 SAMPLE_BYTES = 2
 BYTES_PER_SECOND = SAMPLE_RATE * SAMPLE_BYTES
+
+# A decoder frame lasts 10 ms.
+MIN_SENTENCE_PAUSE_FRAMES = 30
 
 ENDPOINT_PATH = "/v1/audio/transcriptions"
 DEFAULT_MODEL = "whisper-1"
@@ -47,15 +51,26 @@ def load_decoder() -> Decoder:
     return Decoder(samprate=SAMPLE_RATE, loglevel="FATAL")
 
 
-def recognize_utterance(pcm: bytes) -> str:
+def recognize_sentences(pcm: bytes) -> list[str]:
     decoder = load_decoder()
     # The cached decoder would otherwise keep the noise estimate of another recording.
     decoder.reinit_feat()
     decoder.start_utt()
     decoder.process_raw(pcm, full_utt=True)
     decoder.end_utt()
-    hypothesis = decoder.hyp()
-    return str(hypothesis.hypstr) if hypothesis else ""
+    # Segmenter finds no pause in a noisy room, but the decoder's word timings still show them.
+    sentences: list[list[str]] = []
+    previous_end_frame = 0
+    for segment in decoder.seg() or ():
+        # Silence and noise are written as <sil> and [NOISE].
+        if segment.word.startswith(("<", "[")):
+            continue
+        if not sentences or segment.start_frame - previous_end_frame >= MIN_SENTENCE_PAUSE_FRAMES:
+            sentences.append([])
+        # An alternative pronunciation is written as "the(2)".
+        sentences[-1].append(re.sub(r"\(\d+\)$", "", segment.word))
+        previous_end_frame = segment.end_frame
+    return [f"{' '.join(words).capitalize()}." for words in sentences]
 
 
 class PocketsphinxTranscriber:
@@ -69,8 +84,7 @@ class PocketsphinxTranscriber:
         utterances = await run_in_worker(split_utterances, pcm)
         sentences = []
         for count, utterance in enumerate(utterances, start=1):
-            if words := await run_in_worker(recognize_utterance, utterance):
-                sentences.append(f"{words.capitalize()}.")
+            sentences += await run_in_worker(recognize_sentences, utterance)
             await on_progress(count / len(utterances))
         return " ".join(sentences)
 

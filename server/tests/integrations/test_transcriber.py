@@ -15,6 +15,7 @@ from crewmark.handbook.voice.audio import decode_recording
 from crewmark.integrations.transcriber import (
     HttpTranscriber,
     TranscriberError,
+    recognize_sentences,
     split_utterances,
 )
 from tests.handbook.documents import SPEECH_PATH
@@ -80,3 +81,7 @@ def test_a_refusal_or_malformed_response_is_an_error(engine, status, body):
 def test_speech_that_lasts_until_the_end_is_kept():
     frame_bytes = 960
     assert len(split_utterances(decode_recording(SPEECH_PATH)[: 30 * frame_bytes])) == 1
+
+
+def test_pauses_inside_one_utterance_end_sentences():
+    assert len(recognize_sentences(decode_recording(SPEECH_PATH))) == 3

@@ -54,7 +54,7 @@ test("the list loads, fails and is empty", async ({
 
   await network.restore();
   await network.fail("/procedures");
-  await page.reload();
+  await signIn("nida@example.com");
   await openHandbook(page, t);
   await expect(page.getByRole("button", { name: t("common.retry") })).toBeVisible();
   await capture("handbook/error");
