@@ -4,10 +4,9 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { useApi } from "@/hooks/session/use-session";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import type { ApiClient } from "@/lib/api/client";
-import type { ProcedureSummary } from "@/lib/handbook/procedures";
+import { fetchAllPages } from "@/lib/api/fetch-all-pages";
 import { LANGUAGE_NAMES, LANGUAGES } from "@/lib/i18n";
 
-const PAGE_SIZE = 200;
 const SEARCH_DELAY_MS = 250;
 export const MAX_SEARCH_LENGTH = 200;
 
@@ -19,19 +18,10 @@ export const procedureKeys = {
   import: (locationId: string, id?: string) => ["procedures", locationId, "import", id],
 };
 
-/** The list is sorted on the phone and searched offline, so every page is fetched. */
-async function fetchAllProcedures(api: ApiClient, locationId: string, search?: string) {
-  const procedures: ProcedureSummary[] = [];
-  let cursor: string | null = null;
-  do {
-    const query: { cursor: string | null } = { cursor };
-    const page = await api.get("/procedures", {
-      params: { query: { ...query, locationId, search, limit: PAGE_SIZE } },
-    });
-    procedures.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return procedures;
+function fetchAllProcedures(api: ApiClient, locationId: string, search?: string) {
+  return fetchAllPages((page) =>
+    api.get("/procedures", { params: { query: { ...page, locationId, search } } }),
+  );
 }
 
 export function useProcedures() {

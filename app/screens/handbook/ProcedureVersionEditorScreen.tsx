@@ -1,15 +1,24 @@
 import type { StaticScreenProps } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
-import { EditorBoundary } from "@/components/handbook/EditorBoundary";
 import { VersionEditor } from "@/components/handbook/VersionEditor";
+import { QueryScreen } from "@/components/query/QueryScreen";
+import { useProcedure } from "@/hooks/handbook/use-procedures";
 
 type Props = StaticScreenProps<{ procedureId: string; language: string }>;
 
 export function ProcedureVersionEditorScreen({ route }: Props) {
   const { procedureId, language } = route.params;
+  const { t } = useTranslation();
   return (
-    <EditorBoundary key={`${procedureId}.${language}`} procedureId={procedureId}>
-      {(procedure) => <VersionEditor procedure={procedure} language={language} />}
-    </EditorBoundary>
+    <QueryScreen title={t("handbook.editor.editTitle")} query={useProcedure(procedureId)}>
+      {(procedure) => (
+        <VersionEditor
+          key={`${procedureId}.${language}`}
+          procedure={procedure}
+          language={language}
+        />
+      )}
+    </QueryScreen>
   );
 }
