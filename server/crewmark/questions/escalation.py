@@ -11,7 +11,7 @@ from crewmark.shifts.presence import get_on_shift_member_ids
 def choose_manager_id(context: TransactionContext, asker: CurrentMember) -> str:
     """Return the manager on shift, else the first manager, else the owner.
 
-    An owner who is on shift comes before a manager who is not. The asker comes last.
+    The asker comes last.
     """
     on_shift_ids = get_on_shift_member_ids(context, asker.location_id)
     # The roster is in the order of joining, and `min` returns the first of equal entries.
@@ -19,8 +19,8 @@ def choose_manager_id(context: TransactionContext, asker: CurrentMember) -> str:
         list_managers(context, asker.location_id),
         key=lambda entry: (
             entry.id == asker.id,
-            entry.id not in on_shift_ids,
             entry.role == Role.OWNER,
+            entry.id not in on_shift_ids,
         ),
     ).id
 

@@ -31,6 +31,11 @@ def test_with_nobody_on_shift_the_first_manager_gets_it(site, staff, manager, cl
     assert ask(staff, site)["assignedManagerId"] == manager.membership_id
 
 
+def test_a_manager_off_shift_comes_before_an_owner_on_shift(site, staff, manager, owner):
+    clock_in(owner, site)
+    assert ask(staff, site)["assignedManagerId"] == manager.membership_id
+
+
 def test_without_a_manager_the_owner_gets_it(site, staff, owner):
     assert ask(staff, site)["assignedManagerId"] == owner.membership_id
 
