@@ -12,13 +12,14 @@ from crewmark.settings import StorageSettings
 
 
 def copy_new_media(media_directory: Path, output_directory: Path) -> None:
-    """Copy the files that `output_directory` lacks. A media file never changes once written."""
+    """Copy the files that `output_directory` lacks, or holds only the start of."""
     for source in media_directory.rglob("*"):
         target = output_directory / source.relative_to(media_directory)
-        if source.is_file() and not target.exists():
-            target.parent.mkdir(parents=True, exist_ok=True)
-            # The server may delete the file in the meantime.
-            with suppress(FileNotFoundError):
+        # The server may delete the file in the meantime.
+        with suppress(FileNotFoundError):
+            is_copied = target.exists() and target.stat().st_size == source.stat().st_size
+            if source.is_file() and not is_copied:
+                target.parent.mkdir(parents=True, exist_ok=True)
                 shutil.copy2(source, target)
 
 

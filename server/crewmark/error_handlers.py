@@ -8,7 +8,7 @@ from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from starlette.exceptions import HTTPException
 
-from crewmark.errors import ApiError
+from crewmark.errors import ApiError, StorageUnavailableError
 from crewmark.schemas import ApiModel
 
 HTTP_ERROR_CODES = {401: "unauthorized", 404: "not_found", 413: "payload_too_large"}
@@ -48,7 +48,10 @@ def add_error_handlers(app: FastAPI) -> None:
         return build_error_response(422, "validation_failed", message, {"fields": fields})
 
     @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> Response:
+    async def handle_http_error(request: Request, error: HTTPException) -> Response:
+        # FastAPI reports an upload that it could not spool to disk as a malformed body.
+        if isinstance(error.__cause__, OSError):
+            return await handle_api_error(request, StorageUnavailableError(error.__cause__))
         status = HTTPStatus(error.status_code)
         code = HTTP_ERROR_CODES.get(status, status.name.lower())
         return build_error_response(status, code, error.detail, headers=error.headers)

@@ -63,3 +63,8 @@ class UnavailableError(ApiError):
     """A dependency of the server failed, and the same request may succeed later."""
 
     status_code = 503
+
+
+class StorageUnavailableError(UnavailableError):
+    def __init__(self, cause: OSError) -> None:
+        super().__init__("storage_unavailable", f"The file could not be stored: {cause.strerror}.")

@@ -10,6 +10,11 @@ from crewmark.orm import ClientRecord
 RecordT = TypeVar("RecordT", bound=ClientRecord)
 
 
+class IdConflictError(ConflictError):
+    def __init__(self, record_id: str) -> None:
+        super().__init__("id_conflict", f"id {record_id} belongs to another record.")
+
+
 def find_replayed_record(
     context: RequestContext, model: type[RecordT], record_id: str
 ) -> RecordT | None:
@@ -19,7 +24,7 @@ def find_replayed_record(
     """
     record = context.find_record(model, record_id)
     if record and record.created_by_user_id != context.user.id:
-        raise ConflictError("id_conflict", f"id {record_id} belongs to another record.")
+        raise IdConflictError(record_id)
     return record
 
 

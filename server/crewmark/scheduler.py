@@ -11,15 +11,19 @@ from fastapi import BackgroundTasks
 from crewmark.auth.jobs import delete_expired_credentials
 from crewmark.handbook.imports.jobs import close_abandoned_imports
 from crewmark.media.jobs import delete_unattached_media
+from crewmark.members.jobs import delete_expired_invites
 from crewmark.runtime import Runtime
 from crewmark.shifts.jobs import close_expired_shifts
 from crewmark.tasks.jobs import generate_task_instances
 from crewmark.transactions import create_system_runner
+from crewmark.translations.jobs import delete_expired_translations
 
 JOBS = (
     close_expired_shifts,
     generate_task_instances,
     delete_expired_credentials,
+    delete_expired_invites,
+    delete_expired_translations,
     close_abandoned_imports,
     delete_unattached_media,
 )

@@ -1,7 +1,7 @@
 from datetime import date
-from typing import Annotated, Self
+from typing import Annotated
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, Field
 
 from crewmark.businesses.models import Module, Plan
 from crewmark.businesses.timezones import get_accepted_timezones
@@ -49,12 +49,6 @@ class LocationUpdate(ApiModel):
     day_start_hour: Annotated[int, Field(ge=0, le=23)] | None = None
     language: LanguageCode | None = None
     translate_to: Annotated[list[LanguageCode], Field(max_length=20)] | None = None
-
-    @model_validator(mode="after")
-    def validate_pin(self) -> Self:
-        if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be given together")
-        return self
 
 
 class BusinessSummary(ApiModel):

@@ -42,6 +42,7 @@ def build_business_response(context: RequestContext, business: Business) -> Busi
 
 def create_business(context: RequestContext, request: BusinessCreate) -> BusinessResponse:
     if business := find_replayed_record(context, Business, request.id):
+        require_business_member(context, business.id)
         return build_business_response(context, business)
     user = context.user
     business = Business(
@@ -121,6 +122,8 @@ def update_location(
     previous_calendar = location.calendar
     for field, value in request.model_dump(exclude_none=True).items():
         setattr(location, field, value)
+    if (location.lat is None) != (location.lng is None):
+        raise UnprocessableError("validation_failed", "The first pin needs both lat and lng.")
     if location.calendar != previous_calendar:
         reapply_templates(context, location_id)
     return LocationResponse.model_validate(location)

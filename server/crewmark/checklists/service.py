@@ -44,10 +44,20 @@ def build_checklist_responses(
     ]
 
 
-def build_items(inputs: Sequence[ChecklistItemInput]) -> list[ChecklistItem]:
+def build_items(
+    inputs: Sequence[ChecklistItemInput], previous_items: Sequence[ChecklistItem] = ()
+) -> list[ChecklistItem]:
+    """An input without an id takes that of a previous item with its text, and so its checks."""
+    sent_ids = {item.id for item in inputs}
+    unused_ids_by_text = {item.text: item.id for item in previous_items if item.id not in sent_ids}
     items = [
-        ChecklistItem(id=item.id or generate_id(), text=item.text, required=item.required, order=i)
-        for i, item in enumerate(inputs)
+        ChecklistItem(
+            id=item.id or unused_ids_by_text.pop(item.text, None) or generate_id(),
+            text=item.text,
+            required=item.required,
+            order=index,
+        )
+        for index, item in enumerate(inputs)
     ]
     if len({item.id for item in items}) < len(items):
         raise UnprocessableError("validation_failed", "items contains the same id twice.")
@@ -96,7 +106,7 @@ def update_checklist(
     checklist = require_checklist(context, checklist_id)
     checklist.name = request.name or checklist.name
     if request.items:
-        checklist.items = build_items(request.items)
+        checklist.items = build_items(request.items, checklist.items)
         reapply_templates(context, checklist.location_id, checklist_id)
     return get_checklist(context, checklist_id)
 

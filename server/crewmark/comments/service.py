@@ -11,16 +11,18 @@ from crewmark.comments.responses import build_comment_response
 from crewmark.comments.schemas import CommentCreate, CommentResponse, CommentUpdate
 from crewmark.context import CurrentMember, RequestContext
 from crewmark.errors import ConflictError, ForbiddenError, NotFoundError, UnprocessableError
-from crewmark.idempotency import clamp_occurred_at, find_replayed_record
+from crewmark.idempotency import IdConflictError, find_replayed_record
 from crewmark.media.attachments import attach_media, detach_media
-from crewmark.media.models import MediaKind
+from crewmark.media.models import MediaKind, RecordType
 from crewmark.members.roster import RosterEntry, list_roster
+from crewmark.notifications.models import COMMENT_KINDS
 from crewmark.notifications.outbox import (
     create_notifications,
     delete_notifications,
     update_notification_bodies,
 )
 from crewmark.tasks.models import TaskInstance
+from crewmark.tasks.proof import get_work_time
 from crewmark.tasks.visibility import list_task_viewers, require_task
 
 COUNT_UPDATE = (
@@ -34,7 +36,7 @@ def create_comment(context: RequestContext, task_id: str, body: CommentCreate) -
     task, member = require_task(context, task_id)
     if replayed := find_replayed_record(context, Comment, body.id):
         if replayed.task_id != task.id:
-            raise ConflictError("id_conflict", f"id {body.id} is a comment on another task.")
+            raise IdConflictError(body.id)
         return build_comment_response(context, replayed)
     if body.reply_to_id:
         original = context.session.get(Comment, body.reply_to_id)
@@ -44,7 +46,6 @@ def create_comment(context: RequestContext, task_id: str, body: CommentCreate) -
 
     roster = list_roster(context, task.location_id)
     sequence = task.advance_revision()
-    day_start = member.calendar.get_day_start(task.business_day)
     comment = Comment(
         **context.creation_fields,
         id=body.id,
@@ -54,12 +55,14 @@ def create_comment(context: RequestContext, task_id: str, body: CommentCreate) -
         revision=sequence,
         reply_to_id=body.reply_to_id,
         photo_paths=list(dict.fromkeys(body.photo_paths or [])),
-        occurred_at=clamp_occurred_at(body.occurred_at, day_start, context.now),
+        occurred_at=get_work_time(context, member, task, body.occurred_at),
     )
     apply_content(comment, body, list_task_viewers(task, roster))
     context.insert(comment)
     for path in comment.photo_paths:
-        attach_media(context, member, path, MediaKind.PHOTO, record_id=comment.id, task_id=task.id)
+        attach_media(
+            context, member, path, MediaKind.PHOTO, RecordType.COMMENT, comment.id, task.id
+        )
     change_comment_count(context, task.id, 1)
     record_commenter(context, task.id, member.id)
     create_notifications(context, build_deliveries(context, task, roster, member, comment))
@@ -79,7 +82,7 @@ def update_comment(
     apply_content(comment, body, list_task_viewers(task, roster))
     if is_text_changed:
         comment.edited_at = context.now
-        update_notification_bodies(context, comment.id, comment.text)
+        update_notification_bodies(context, COMMENT_KINDS, comment.id, comment.text)
         notify_added_mentions(context, task, roster, member, comment)
     return build_comment_response(context, comment)
 
@@ -98,8 +101,8 @@ def delete_comment(context: RequestContext, comment_id: str) -> None:
     comment.reactions = {}
     comment.reply_to_id = comment.edited_at = None
     change_comment_count(context, task.id, -1)
-    detach_media(context, comment.id)
-    delete_notifications(context, comment.id)
+    detach_media(context, RecordType.COMMENT, comment.id)
+    delete_notifications(context, COMMENT_KINDS, comment.id)
 
 
 def set_reaction(

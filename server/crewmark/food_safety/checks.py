@@ -5,7 +5,6 @@ from datetime import datetime, timedelta
 
 from sqlalchemy import select
 
-from crewmark.businesses.models import Module
 from crewmark.businesses.modules import require_module
 from crewmark.context import RequestContext
 from crewmark.food_safety.check_outcomes import get_outcome
@@ -14,13 +13,8 @@ from crewmark.members.access import require_member
 from crewmark.members.names import get_display_names
 from crewmark.pagination import Page, fetch_newest_page
 from crewmark.tasks.events import IS_LISTED
-from crewmark.tasks.models import CheckKind, TaskInstance
+from crewmark.tasks.models import CHECK_MODULES, TaskInstance
 from crewmark.tasks.visibility import build_task_filter
-
-MODULES_BY_KIND = {
-    CheckKind.CLEANING: Module.CLEANING_SCHEDULE,
-    CheckKind.SAFETY: Module.SAFETY_CHECKS,
-}
 
 
 def build_check_response(
@@ -44,7 +38,7 @@ def build_check_response(
 def list_checks(context: RequestContext, query: CheckQuery) -> Page[CheckResponse]:
     """Return the checks up to the end of the current business day, latest due time first."""
     member = require_member(context, query.location_id)
-    require_module(context, member.business_id, MODULES_BY_KIND[query.kind])
+    require_module(context, member.business_id, CHECK_MODULES[query.kind])
     tomorrow = member.calendar.get_business_day(context.now) + timedelta(days=1)
     statement = select(TaskInstance).where(
         build_task_filter(context, member),

@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from crewmark.context import CurrentMember, RequestContext
 from crewmark.errors import ConflictError, UnprocessableError
 from crewmark.handbook.access import require_editable_procedure
+from crewmark.handbook.imports.models import ProcedureImport
 from crewmark.handbook.models import Procedure, ProcedureStatus, ProcedureVersion
 from crewmark.handbook.queries import (
     build_procedure_response,
@@ -19,9 +20,12 @@ from crewmark.handbook.schemas import (
     ProcedureUpdate,
     ProcedureVersionSave,
 )
-from crewmark.idempotency import find_replayed_record
+from crewmark.idempotency import IdConflictError, find_replayed_record
 from crewmark.media.attachments import detach_media
+from crewmark.media.models import RecordType
 from crewmark.members.access import require_manager
+from crewmark.notifications.models import PROCEDURE_KINDS
+from crewmark.notifications.outbox import delete_notifications
 from crewmark.questions.translation_requests import resolve_translation_requests
 
 MAX_PROCEDURE_COUNT = 1000
@@ -39,6 +43,9 @@ def create_procedure(context: RequestContext, request: ProcedureCreate) -> Proce
     member = require_manager(context, request.location_id)
     if find_replayed_record(context, Procedure, request.id):
         return get_procedure(context, request.id)
+    # An import's draft takes the import's id.
+    if context.find_record(ProcedureImport, request.id):
+        raise IdConflictError(request.id)
     require_handbook_capacity(context, request.location_id)
     procedure = Procedure(
         **request.model_dump(),
@@ -66,7 +73,8 @@ def update_procedure(
 
 def delete_procedure(context: RequestContext, procedure_id: str) -> None:
     procedure, _ = require_editable_procedure(context, procedure_id)
-    detach_media(context, procedure.id)
+    detach_media(context, RecordType.PROCEDURE, procedure.id)
+    delete_notifications(context, PROCEDURE_KINDS, procedure.id)
     context.session.delete(procedure)
 
 

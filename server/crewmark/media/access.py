@@ -7,7 +7,7 @@ from crewmark.comments.models import Comment
 from crewmark.context import CurrentMember, RequestContext
 from crewmark.errors import NotFoundError
 from crewmark.media.attachments import find_media
-from crewmark.media.models import Media, MediaAttachment
+from crewmark.media.models import Media, MediaAttachment, RecordType
 from crewmark.tasks.models import TaskInstance
 from crewmark.tasks.visibility import can_see_task
 
@@ -26,10 +26,13 @@ def can_see_media(context: RequestContext, member: CurrentMember, media: Media) 
     if member.is_manager:
         is_attached = media.expires_at is None
         return is_attached
+    is_attached_to_comment = (MediaAttachment.record_type == RecordType.COMMENT) & (
+        MediaAttachment.record_id == Comment.id
+    )
     rows = context.session.execute(
         select(TaskInstance, Comment.pin_to_next_instance)
         .join_from(MediaAttachment, TaskInstance)
-        .outerjoin(Comment, Comment.id == MediaAttachment.record_id)
+        .outerjoin(Comment, is_attached_to_comment)
         .where(MediaAttachment.path == media.path)
     ).all()
     tasks = [task for task, _ in rows]

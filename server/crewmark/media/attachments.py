@@ -4,7 +4,7 @@ from sqlalchemy import delete, exists, update
 
 from crewmark.context import CurrentMember, TransactionContext
 from crewmark.errors import UnprocessableError
-from crewmark.media.models import Media, MediaAttachment, MediaKind
+from crewmark.media.models import Media, MediaAttachment, MediaKind, RecordType
 
 
 def find_media(context: TransactionContext, path: str) -> Media | None:
@@ -30,22 +30,24 @@ def attach_media(
     member: CurrentMember,
     path: str,
     kind: MediaKind,
-    *,
+    record_type: RecordType,
     record_id: str,
     task_id: str | None = None,
 ) -> Media:
     """Keep the file, and serve it to the viewers of `task_id`, or else to managers only."""
     media = require_own_media(context, member, path, kind)
     media.expires_at = None
-    context.session.merge(MediaAttachment(path=path, record_id=record_id, task_id=task_id))
+    context.session.merge(
+        MediaAttachment(path=path, record_type=record_type, record_id=record_id, task_id=task_id)
+    )
     return media
 
 
-def detach_media(context: TransactionContext, record_id: str) -> None:
+def detach_media(context: TransactionContext, record_type: RecordType, record_id: str) -> None:
     """Stop serving the record's files and have them deleted, unless another record uses them."""
     paths = context.session.scalars(
         delete(MediaAttachment)
-        .where(MediaAttachment.record_id == record_id)
+        .filter_by(record_type=record_type, record_id=record_id)
         .returning(MediaAttachment.path)
     ).all()
     context.session.execute(

@@ -3,7 +3,7 @@
 from io import BytesIO
 from typing import NamedTuple
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from crewmark.errors import TooLargeError, UnprocessableError
 
@@ -40,11 +40,14 @@ def decode_image(content: bytes) -> Image.Image:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         source.thumbnail((MAX_EDGE_PIXELS, MAX_EDGE_PIXELS))
-        upright = ImageOps.exif_transpose(source).convert("RGBA")
+        orientation = source.getexif().get(ExifTags.Base.Orientation)
+        pixels = source.convert("RGBA")
     # A new image inherits no metadata, and puts white behind transparent pixels.
-    image = Image.new("RGB", upright.size, "white")
-    image.paste(upright, mask=upright)
-    return image
+    image = Image.new("RGB", pixels.size, "white")
+    image.paste(pixels, mask=pixels)
+    # On `source`, exif_transpose would rewrite every EXIF tag, and fail on a malformed one.
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)
 
 
 def encode_jpeg(image: Image.Image) -> bytes:

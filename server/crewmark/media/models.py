@@ -13,6 +13,12 @@ class MediaKind(StrEnum):
     DOCUMENT = "document"
 
 
+class RecordType(StrEnum):
+    TASK = "task"
+    COMMENT = "comment"
+    PROCEDURE = "procedure"
+
+
 class Media(Base):
     """An uploaded file. The row is inserted before the file is written and deleted after it."""
 
@@ -39,7 +45,8 @@ class MediaAttachment(Base):
     path: Mapped[str] = mapped_column(
         ForeignKey("media.path", ondelete="CASCADE"), primary_key=True
     )
-    # The task, comment or procedure that uses the file.
+    # Clients choose ids, so records of different types can have the same one.
+    record_type: Mapped[RecordType] = mapped_column(primary_key=True)
     record_id: Mapped[str] = mapped_column(primary_key=True, index=True)
     # The task whose viewers may see the file. Null restricts it to the location's managers.
     task_id: Mapped[TaskInstanceId | None] = mapped_column(index=True)

@@ -14,6 +14,7 @@ from crewmark.members.enrollment import (
     release_ownership,
 )
 from crewmark.members.models import Invite, InviteStatus, MemberKind, Membership, Role
+from crewmark.questions.escalation import reassign_open_questions
 from crewmark.shifts.closing import close_deactivated_member_shifts
 
 
@@ -60,6 +61,8 @@ def demote_member(
         affected_membership.role = role
         # An invite must not outlive the authority that issued it.
         revoke_member_invites(context, affected_membership, business_id)
+        if role == Role.STAFF:
+            reassign_open_questions(context, affected_membership.id)
 
 
 def deactivate_member(
@@ -82,6 +85,8 @@ def end_membership(context: RequestContext, membership: Membership, business_id:
     membership.deactivated_at = context.now
     close_deactivated_member_shifts(context, [membership.id])
     revoke_member_invites(context, membership, business_id)
+    if membership.role != Role.STAFF:
+        reassign_open_questions(context, membership.id)
 
 
 def reactivate_member(context: RequestContext, membership: Membership, business_id: str) -> None:

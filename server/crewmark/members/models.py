@@ -33,6 +33,10 @@ class Membership(ClientRecord):
 
     # Null for a robot, equipment, a deleted member and a deleted account.
     user_id: Mapped[str | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    # The first `user_id`. It outlives a deletion, so that one person's hours stay together.
+    person_id: Mapped[str | None] = mapped_column(
+        default=lambda context: context.get_current_parameters()["user_id"]
+    )
     location_id: Mapped[LocationId] = mapped_column(index=True)
     kind: Mapped[MemberKind]
     display_name: Mapped[str]
@@ -59,6 +63,6 @@ class Invite(ClientRecord):
     email: Mapped[str | None]
     email_sent: Mapped[bool] = mapped_column(default=False)
     code_hash: Mapped[str] = mapped_column(unique=True)
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
     status: Mapped[InviteStatus] = mapped_column(default=InviteStatus.PENDING)
     accepted_by_id: Mapped[MembershipId | None]

@@ -22,6 +22,12 @@ class NotificationKind(StrEnum):
     TRANSLATION_PUBLISHED = "translationPublished"
 
 
+# The kinds whose `target_id` is a comment, and a procedure. Clients choose ids, so an id alone
+# does not identify a record.
+COMMENT_KINDS = (NotificationKind.COMMENT, NotificationKind.MENTION, NotificationKind.REPLY)
+PROCEDURE_KINDS = (NotificationKind.TRANSLATION_REQUESTED, NotificationKind.TRANSLATION_PUBLISHED)
+
+
 class DevicePlatform(StrEnum):
     IOS = "ios"
     ANDROID = "android"

@@ -108,16 +108,24 @@ def build_push_data(notification_id: str, content: NotificationContent) -> dict[
     return {key: value for key, value in data.items() if value}
 
 
-def update_notification_bodies(context: TransactionContext, target_id: str, body: str) -> None:
+def update_notification_bodies(
+    context: TransactionContext, kinds: Collection[NotificationKind], target_id: str, body: str
+) -> None:
     context.session.execute(
         update(Notification)
-        .where(Notification.target_id == target_id)
+        .where(Notification.target_id == target_id, Notification.kind.in_(kinds))
         .values(body=truncate_body(body))
     )
 
 
-def delete_notifications(context: TransactionContext, target_id: str) -> None:
-    context.session.execute(delete(Notification).where(Notification.target_id == target_id))
+def delete_notifications(
+    context: TransactionContext, kinds: Collection[NotificationKind], target_id: str
+) -> None:
+    context.session.execute(
+        delete(Notification).where(
+            Notification.target_id == target_id, Notification.kind.in_(kinds)
+        )
+    )
 
 
 def mark_task_notifications_read(context: TransactionContext, user_id: str, task_id: str) -> None:

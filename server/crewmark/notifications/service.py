@@ -11,6 +11,7 @@ from crewmark.notifications.schemas import (
     UnreadCountResponse,
 )
 from crewmark.pagination import Page, PageQuery, fetch_newest_page
+from crewmark.shifts.models import Shift
 from crewmark.tasks.models import TaskInstance
 from crewmark.tasks.visibility import build_task_filter
 
@@ -30,6 +31,12 @@ def build_activity_filter(context: RequestContext) -> ColumnElement[bool]:
         and_(
             Notification.location_id == member.location_id,
             Notification.kind.not_in(MANAGER_KINDS),
+            or_(
+                Notification.kind != NotificationKind.SHIFT_AUTO_CLOSED,
+                exists().where(
+                    Shift.id == Notification.target_id, Shift.membership_id == member.id
+                ),
+            ),
             or_(
                 Notification.task_id.is_(None),
                 exists().where(

@@ -2,9 +2,10 @@
 
 from dataclasses import dataclass
 
+from crewmark.localization import get_base_language
 from crewmark.questions.handbook_cache import HandbookSnapshot, IndexedHandbook, index_handbook
 from crewmark.questions.retrieval.excerpts import select_excerpt
-from crewmark.questions.retrieval.language import detect_language, get_base_language
+from crewmark.questions.retrieval.language import detect_language
 from crewmark.questions.retrieval.query import Query
 from crewmark.questions.schemas import Quotation, QuotationSource, QuotedBlock
 

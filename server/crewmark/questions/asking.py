@@ -68,7 +68,7 @@ def store_question(
         if quotation.source == QuotationSource.UNTRANSLATED:
             request_translation(context, procedure, finding.language, asker)
     else:
-        send_to_manager(context, question, asker)
+        send_to_manager(context, question)
     context.insert(question)
     return get_question(context, question.id)
 

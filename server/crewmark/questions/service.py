@@ -52,7 +52,7 @@ def escalate_question(context: RequestContext, question_id: str) -> QuestionResp
     if question.asker_id != member.id:
         raise ForbiddenError("Only the asker may escalate a question.")
     if question.status == QuestionStatus.ANSWERED:
-        send_to_manager(context, question, member)
+        send_to_manager(context, question)
     return get_question(context, question_id)
 
 

@@ -42,7 +42,7 @@ def request_translation(
             body=describe_language(language).name,
             target_id=procedure.id,
         )
-        notify_members(context, [choose_manager_id(context, asker)], content)
+        notify_members(context, [choose_manager_id(context, asker.location_id, asker.id)], content)
 
 
 def resolve_translation_requests(context: TransactionContext, procedure: Procedure) -> None:

@@ -9,7 +9,6 @@ from unicodedata import normalize
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from crewmark.members.models import Membership
 from crewmark.reports.schemas import (
     HoursReportMember,
     HoursReportResponse,
@@ -17,13 +16,14 @@ from crewmark.reports.schemas import (
     HoursReportTotals,
     ShiftPayStatus,
 )
-from crewmark.reports.scope import ReportScope
+from crewmark.reports.scope import ReportScope, load_member_names
 from crewmark.shifts.hours import HoursCategory, get_hours_category, get_worked_duration
 from crewmark.shifts.models import Shift
 
 
 class ShiftRecord(NamedTuple):
     id: str
+    user_id: str
     membership_id: str
     location_id: str
     business_day: date
@@ -57,13 +57,7 @@ class Timesheet(NamedTuple):
 
 def load_timesheets(session: Session, scope: ReportScope) -> list[Timesheet]:
     """Return a timesheet for everyone who has a shift in the range, ordered by name."""
-    members = session.execute(
-        select(Membership.id, Membership.user_id, Membership.display_name).where(
-            Membership.location_id.in_(scope.locations)
-        )
-    ).all()
-    person_keys = {member.id: member.user_id or member.id for member in members}
-    names = {member.id: member.display_name for member in members}
+    names = load_member_names(session, scope)
     statement = (
         select(*(getattr(Shift, field) for field in ShiftRecord._fields))
         .where(
@@ -76,7 +70,7 @@ def load_timesheets(session: Session, scope: ReportScope) -> list[Timesheet]:
         statement = statement.where(Shift.membership_id.in_(scope.member_ids))
     shifts_by_person: defaultdict[str, list[ShiftRecord]] = defaultdict(list)
     for shift in map(ShiftRecord._make, session.execute(statement)):
-        shifts_by_person[person_keys[shift.membership_id]].append(shift)
+        shifts_by_person[shift.user_id].append(shift)
     timesheets = [
         Timesheet(names[shifts[0].membership_id], shifts) for shifts in shifts_by_person.values()
     ]

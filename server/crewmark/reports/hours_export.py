@@ -33,6 +33,7 @@ CSV_HEADERS = (
     labels.MANUAL,
     labels.CORRECTED,
     labels.SECONDS,
+    labels.PERSON_ID,
     labels.LOCATION,
     labels.TIME_ZONE,
 )
@@ -83,6 +84,7 @@ def build_csv_row(name: str, shift: ShiftRecord, scope: ReportScope) -> list[Cel
         labels.YES if shift.manual else None,
         labels.YES if shift.corrected else None,
         round(counted_seconds),
+        shift.user_id,
         *scope.get_location_cells(shift.location_id),
     ]
 

@@ -8,10 +8,9 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from crewmark.food_safety.check_outcomes import CheckOutcome
-from crewmark.members.models import Membership
 from crewmark.reports import labels
 from crewmark.reports.document import Emphasis, format_cell, join_cells
-from crewmark.reports.scope import ReportScope
+from crewmark.reports.scope import ReportScope, load_member_names
 from crewmark.tasks.events import IS_LISTED
 from crewmark.tasks.models import TaskInstance, TaskItem
 
@@ -97,10 +96,5 @@ class RecordFormatter:
 
 def create_formatters(session: Session, scope: ReportScope) -> dict[str, RecordFormatter]:
     """Return a formatter for each location id."""
-    members = session.execute(
-        select(Membership.id, Membership.display_name).where(
-            Membership.location_id.in_(scope.locations)
-        )
-    )
-    names = {member.id: member.display_name for member in members}
+    names = load_member_names(session, scope)
     return {id_: RecordFormatter(scope, id_, names) for id_ in scope.locations}

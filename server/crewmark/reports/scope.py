@@ -5,12 +5,13 @@ from datetime import date, datetime
 from typing import NamedTuple
 
 from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from crewmark.business_day import BusinessCalendar
 from crewmark.businesses.models import Business, Location
 from crewmark.context import RequestContext
 from crewmark.errors import NotFoundError, UnprocessableError
-from crewmark.localization import LocalizedText
+from crewmark.localization import LocalizedText, get_base_language
 from crewmark.members.access import require_manager, require_owner
 from crewmark.members.models import Membership
 from crewmark.reports.schemas import ReportQuery
@@ -68,6 +69,16 @@ class ReportScope:
         return f"{title} · {name}" if self.has_several_locations else title
 
 
+def load_member_names(session: Session, scope: ReportScope) -> dict[str, str]:
+    """Return the names by membership id, former members and machines included."""
+    members = session.execute(
+        select(Membership.id, Membership.display_name).where(
+            Membership.location_id.in_(scope.locations)
+        )
+    )
+    return {member.id: member.display_name for member in members}
+
+
 def validate_range(first_day: date, last_day: date) -> None:
     if last_day < first_day:
         raise UnprocessableError("report_range_reversed", "from must not be later than to.")
@@ -82,13 +93,13 @@ def validate_range(first_day: date, last_day: date) -> None:
 def list_person_memberships(
     context: RequestContext, membership_id: str, location_ids: list[str]
 ) -> list[Membership]:
-    """Return `membership_id` first, then the same account's other memberships."""
+    """Return `membership_id` first, then the same person's other memberships."""
     membership = context.session.get(Membership, membership_id)
     if not membership or membership.location_id not in location_ids:
         raise NotFoundError("Member")
     others = select(Membership).where(
-        Membership.user_id.is_not(None),
-        Membership.user_id == membership.user_id,
+        Membership.person_id.is_not(None),
+        Membership.person_id == membership.person_id,
         Membership.id != membership.id,
         Membership.location_id.in_(location_ids),
     )
@@ -119,7 +130,7 @@ def resolve_scope(
         last_day=query.last_day,
         member_ids=[membership.id for membership in memberships],
         member_name=memberships[0].display_name if memberships else None,
-        language=context.user.locale.partition("-")[0],
+        language=get_base_language(context.user.locale),
         requester_name=requester.display_name,
         local_now=requester.calendar.to_local(context.now),
     )

@@ -21,6 +21,7 @@ def get_own_shift(context: RequestContext, shift_id: str) -> Shift:
     return shift
 
 
-def can_review(caller: CurrentMember, shift: Shift) -> bool:
+def can_review(context: RequestContext, shift: Shift) -> bool:
     """A manager's own hours need a second person. An owner's do not."""
-    return caller.role == Role.OWNER or (caller.is_manager and shift.membership_id != caller.id)
+    caller = require_member(context, shift.location_id)
+    return caller.role == Role.OWNER or (caller.is_manager and shift.user_id != context.user.id)

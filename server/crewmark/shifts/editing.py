@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 
 from crewmark.context import CurrentMember, RequestContext
 from crewmark.errors import ConflictError, ForbiddenError, NotFoundError, UnprocessableError
-from crewmark.idempotency import find_replayed_record
+from crewmark.idempotency import IdConflictError, find_replayed_record
 from crewmark.members.access import require_manager
 from crewmark.members.models import MemberKind, Membership
 from crewmark.notifications.messages import NotificationContent
@@ -59,7 +59,7 @@ def record_change(
 ) -> None:
     """Store `event`, then notify the member or flag a manager's change to their own shift."""
     insert_event(context, editor, shift, event)
-    if not can_review(editor, shift):
+    if not can_review(context, shift):
         add_flag(shift, ShiftFlag.SELF_EDITED)
     if shift.membership_id != editor.id:
         content = NotificationContent(
@@ -88,7 +88,7 @@ def create_manual_shift(context: RequestContext, request: ShiftCreate) -> ShiftR
         member_name=member.display_name,
         location_id=member.location_id,
         business_id=editor.business_id,
-        user_id=member.user_id,
+        user_id=member.person_id,
         clock_in_at=request.clock_in_at,
         manual=True,
         flags=[],
@@ -113,7 +113,7 @@ def change_shift(
     shift, editor = get_managed_shift(context, shift_id)
     if replayed_event := find_replayed_record(context, ShiftEvent, request.id):
         if replayed_event.shift_id != shift.id:
-            raise ConflictError("id_conflict", f"id {request.id} belongs to another shift.")
+            raise IdConflictError(request.id)
         return ShiftResponse.model_validate(shift)
     if shift.voided:
         raise ConflictError("shift_voided", "A voided shift cannot be changed.")
@@ -190,7 +190,7 @@ def approve_shift(
     context: RequestContext, shift_id: str, request: ShiftApproval | None
 ) -> ShiftResponse:
     shift, editor = get_managed_shift(context, shift_id)
-    if not can_review(editor, shift):
+    if not can_review(context, shift):
         raise ForbiddenError("A manager cannot approve their own shift.", "shift_self_approval")
     if request and (request.clock_in_at, request.clock_out_at) != (
         shift.clock_in_at,

@@ -58,7 +58,7 @@ class Shift(ClientRecord):
     location_id: Mapped[LocationId]
     # Copied from the membership, so the database can enforce one open shift in a business.
     business_id: Mapped[str]
-    user_id: Mapped[str | None]
+    user_id: Mapped[str]
     business_day: Mapped[date]
     status: Mapped[ShiftStatus]
     clock_in_at: Mapped[datetime]

@@ -43,9 +43,7 @@ def is_expired(context: TransactionContext, shift: Shift) -> bool:
     return shift.status == ShiftStatus.OPEN and shift.clock_in_at + AUTO_CLOSE_AFTER <= context.now
 
 
-def find_open_shift(
-    context: TransactionContext, business_id: str, user_id: str | None
-) -> Shift | None:
+def find_open_shift(context: TransactionContext, business_id: str, user_id: str) -> Shift | None:
     """Return the user's open shift at any location of the business, even if it has expired."""
     parameters = {"business_id": business_id, "user_id": user_id}
     return context.session.scalar(OPEN_SHIFT_QUERY, parameters)

@@ -117,7 +117,7 @@ def get_shift_detail(context: RequestContext, shift_id: str) -> ShiftDetailRespo
     events = context.session.scalars(EVENTS_QUERY, {"shift_id": shift.id})
     response = ShiftDetailResponse.model_validate(shift)
     response.events = list(map(ShiftEventResponse.model_validate, events))
-    response.can_approve = shift.needs_review and can_review(caller, shift)
+    response.can_approve = shift.needs_review and can_review(context, shift)
     return response
 
 

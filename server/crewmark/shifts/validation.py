@@ -19,18 +19,13 @@ def has_overlap(
     """Look at the person's other shifts at every location of the business."""
     if open_shift := find_open_shift(context, shift.business_id, shift.user_id):
         close_if_expired(context, open_shift)
-    is_same_person = (
-        Shift.user_id == shift.user_id
-        if shift.user_id
-        else Shift.membership_id == shift.membership_id
-    )
     overlap = exists().where(
         Shift.business_id == shift.business_id,
         # The lower bound only limits the index scan.
         Shift.clock_in_at > start_at - MAX_SHIFT_DURATION,
         Shift.clock_in_at < end_at,
         or_(Shift.clock_out_at.is_(None), Shift.clock_out_at > start_at),
-        is_same_person,
+        Shift.user_id == shift.user_id,
         Shift.id != shift.id,
         ~Shift.voided,
     )

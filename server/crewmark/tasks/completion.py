@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, update
 from crewmark.context import CurrentMember, RequestContext
 from crewmark.errors import ConflictError, UnprocessableError
 from crewmark.food_safety.check_logs import record_check_log, revoke_check_log
+from crewmark.idempotency import IdConflictError
 from crewmark.members.models import MemberKind, Membership
 from crewmark.tasks.conflicts import require_unfinished
 from crewmark.tasks.events import clear_outcome, record_event
@@ -35,7 +36,7 @@ def is_replayed_action(
     event = context.find_record(TaskEvent, event_id)
     if event and (event.task_id, event.actor_id, event.kind) != (task.id, member.id, kind):
         require_unfinished(context, task)
-        raise ConflictError("id_conflict", f"id {event_id} belongs to another record.")
+        raise IdConflictError(event_id)
     return event is not None
 
 

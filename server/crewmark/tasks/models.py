@@ -5,6 +5,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from crewmark.businesses.models import Module
 from crewmark.checklists.models import Checklist
 from crewmark.model_list import ModelList
 from crewmark.orm import Base, ClientRecord, LocationId, MembershipId, Record, TaskInstanceId
@@ -35,6 +36,12 @@ class SkipSource(StrEnum):
 class CheckKind(StrEnum):
     CLEANING = "cleaning"
     SAFETY = "safety"
+
+
+CHECK_MODULES = {
+    CheckKind.CLEANING: Module.CLEANING_SCHEDULE,
+    CheckKind.SAFETY: Module.SAFETY_CHECKS,
+}
 
 
 class TaskEventKind(StrEnum):

@@ -2,13 +2,13 @@
 
 from datetime import datetime
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 
 from crewmark.context import CurrentMember, RequestContext
 from crewmark.errors import ConflictError, NotFoundError
 from crewmark.idempotency import clamp_occurred_at
 from crewmark.media.attachments import attach_media
-from crewmark.media.models import MediaKind
+from crewmark.media.models import MediaKind, RecordType
 from crewmark.tasks.conflicts import find_conflict, require_unfinished
 from crewmark.tasks.events import record_event
 from crewmark.tasks.models import TaskEvent, TaskEventKind, TaskInstance, TaskItem
@@ -65,13 +65,15 @@ def set_photo(
     task, member = require_task(context, task_id)
     path = request.photo_path
     conflict = find_conflict(context, task)
-    is_replay = context.session.scalar(
-        select(exists().where(TaskEvent.task_id == task.id, TaskEvent.photo_path == path))
-    )
+    earlier_kinds = context.session.scalars(
+        select(TaskEvent.kind).filter_by(task_id=task.id, photo_path=path)
+    ).all()
+    # A photo that was only kept in the history becomes the proof once the task is open again.
+    kind = TaskEventKind.PHOTO_KEPT if conflict else TaskEventKind.PHOTO_ADDED
+    is_replay = TaskEventKind.PHOTO_ADDED in earlier_kinds or kind in earlier_kinds
     if not is_replay:
-        attach_media(context, member, path, MediaKind.PHOTO, record_id=task.id, task_id=task.id)
+        attach_media(context, member, path, MediaKind.PHOTO, RecordType.TASK, task.id, task.id)
         occurred_at = get_work_time(context, member, task, request.occurred_at)
-        kind = TaskEventKind.PHOTO_KEPT if conflict else TaskEventKind.PHOTO_ADDED
         record_event(context, task, kind, member.id, photo_path=path, occurred_at=occurred_at)
         if not conflict:
             task.photo_path, task.photo_added_by, task.photo_added_at = path, member.id, occurred_at

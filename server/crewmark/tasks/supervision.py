@@ -5,6 +5,7 @@ from sqlalchemy import ColumnElement, delete, select
 from crewmark.context import CurrentMember, RequestContext
 from crewmark.food_safety.check_logs import revoke_check_log
 from crewmark.members.access import require_manager
+from crewmark.members.roster import list_roster
 from crewmark.notifications.messages import NotificationContent
 from crewmark.notifications.models import NotificationKind
 from crewmark.notifications.outbox import notify_members
@@ -22,7 +23,7 @@ from crewmark.tasks.schemas import (
     TaskResponse,
 )
 from crewmark.tasks.template_queries import require_template
-from crewmark.tasks.visibility import require_task
+from crewmark.tasks.visibility import list_task_viewers, require_task
 
 
 def require_managed_task(
@@ -38,7 +39,8 @@ def list_instances(context: RequestContext, *conditions: ColumnElement[bool]) ->
 
 def reopen_task(context: RequestContext, task_id: str, reason: str) -> TaskResponse:
     task, manager = require_managed_task(context, task_id)
-    if task.completed_by and task.completed_by != manager.id:
+    viewers = list_task_viewers(task, list_roster(context, task.location_id))
+    if task.completed_by in {viewer.id for viewer in viewers} - {manager.id}:
         content = NotificationContent(
             kind=NotificationKind.TASK_REOPENED,
             location_id=task.location_id,

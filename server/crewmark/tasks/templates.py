@@ -4,7 +4,6 @@ from datetime import time
 
 from sqlalchemy import func, select
 
-from crewmark.businesses.models import Module
 from crewmark.businesses.modules import require_module
 from crewmark.checklists.models import Checklist
 from crewmark.context import CurrentMember, RequestContext
@@ -16,7 +15,7 @@ from crewmark.notifications.messages import NotificationContent
 from crewmark.notifications.models import NotificationKind
 from crewmark.notifications.outbox import notify_members
 from crewmark.tasks.generation import apply_template, catch_up_template
-from crewmark.tasks.models import CheckKind, TaskInstance, TaskStatus, TaskTemplate
+from crewmark.tasks.models import CHECK_MODULES, CheckKind, TaskInstance, TaskStatus, TaskTemplate
 from crewmark.tasks.template_queries import build_current_filter, get_template, require_template
 from crewmark.tasks.template_schemas import (
     TaskTemplateCreate,
@@ -26,10 +25,6 @@ from crewmark.tasks.template_schemas import (
 from crewmark.tasks.visibility import list_task_assignees
 
 MAX_TEMPLATE_COUNT = 1000
-CHECK_MODULES = {
-    CheckKind.CLEANING: Module.CLEANING_SCHEDULE,
-    CheckKind.SAFETY: Module.SAFETY_CHECKS,
-}
 ASSIGNEE_FIELDS = {"assignee_id", "assignee_role_tag"}
 PLAIN_FIELDS = {"title", "photo_required", "start_date", "active", "archived"}
 
@@ -119,6 +114,9 @@ def notify_assignees(
         .order_by(TaskInstance.business_day)
         .limit(1)
     )
+    # A one-off task that is already due or finished stays with its earlier assignee.
+    if not next_task_id and not template.is_recurring:
+        return
     content = NotificationContent(
         kind=NotificationKind.TASK_ASSIGNED,
         location_id=template.location_id,

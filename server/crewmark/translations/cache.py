@@ -1,12 +1,11 @@
 """Translates plain texts through the cache. The engine is never called inside a transaction."""
 
 from dataclasses import dataclass
-from datetime import timedelta
 from hashlib import sha256
 
 import anyio
 import structlog
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from crewmark.context import RequestContext, TransactionContext
 from crewmark.errors import UnavailableError, UnprocessableError
@@ -15,7 +14,6 @@ from crewmark.runtime import Runtime
 from crewmark.transactions import TransactionRunner
 from crewmark.translations.models import CachedTranslation
 
-CACHE_LIFETIME = timedelta(days=30)
 BATCH_SIZE = 25
 # Under the app's 15 s. Finished batches are cached, so a retry continues where this stopped.
 DEFAULT_TIMEOUT_SECONDS = 12
@@ -91,10 +89,6 @@ def _load_translations(
 def _store_translations(
     context: TransactionContext, job: TranslationJob, translations: dict[str, str]
 ) -> None:
-    expired_at = context.now - CACHE_LIFETIME
-    context.session.execute(
-        delete(CachedTranslation).where(CachedTranslation.created_at < expired_at)
-    )
     # Another request may have stored the same text during the engine call.
     stored_texts = _load_translations(context, job, list(translations))
     context.session.add_all(

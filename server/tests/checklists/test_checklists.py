@@ -84,3 +84,12 @@ def test_checklist_of_an_archived_template_can_be_deleted(site, owner, checklist
 
 def test_staff_cannot_read_the_library(site, staff):
     assert staff.get(f"/checklists?locationId={site.location_id}").status_code == 403
+
+
+def test_an_item_sent_without_its_id_keeps_its_check(site, staff, checklist):
+    task_id = create_task(site, checklistId=checklist["id"])
+    read_json(check_item(staff, task_id))
+    items = [{"text": text, "required": True} for text in ("Wipe", "Flush", "Flush")]
+    read_json(patch_items(site, checklist, items))
+    signers = [item["checkedBy"] for item in get_task(staff, task_id)["checklistItems"]]
+    assert signers == [None, staff.membership_id, None]

@@ -8,6 +8,7 @@ from tests.comments.factories import (
     list_notifications,
     update_row,
 )
+from tests.food_safety.factories import add_fridge, log_reading
 
 
 @pytest.fixture
@@ -138,3 +139,13 @@ def test_an_edit_notifies_only_the_people_that_it_adds(owner, manager, staff, ta
     body = {"text": "Both", "mentionedMembershipIds": [manager.membership_id, owner.membership_id]}
     staff.patch(f"/comments/{comment['id']}", json=body)
     assert list_notifications(owner) == list_notifications(manager) == [("mention", "Both")]
+
+
+def test_a_comment_with_a_fridges_id_cannot_change_its_alerts(site, staff, manager, task_id):
+    fridge_id = add_fridge(site)
+    log_reading(staff, fridge_id, 8)
+    expected_notifications = list_notifications(manager)
+    create_comment(staff, task_id, id=fridge_id)
+    assert staff.patch(f"/comments/{fridge_id}", json={"text": "All fine"}).is_success
+    assert staff.delete(f"/comments/{fridge_id}").is_success
+    assert list_notifications(manager) == expected_notifications

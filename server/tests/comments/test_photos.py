@@ -3,9 +3,11 @@ from sqlalchemy import delete, func, select
 
 from crewmark.businesses.models import Business
 from crewmark.media.models import Media
-from tests.comments.factories import create_comment, get_thread, post_comment
+from crewmark.tasks.models import TaskInstance
+from tests.comments.factories import create_comment, get_thread, post_comment, update_row
 from tests.media.factories import post_file, upload_photo
 from tests.support.server import read_error, read_json
+from tests.tasks.factories import put_photo
 
 
 @pytest.fixture
@@ -89,3 +91,20 @@ def test_deleting_a_business_deletes_its_files(server, site, other_site, staff, 
     server.run_jobs()
     assert list_stored_files(server) == [other_path]
     assert server.write(lambda context: context.session.scalar(select(func.count(Media.path)))) == 1
+
+
+def test_deleting_a_comment_with_a_tasks_id_keeps_that_tasks_proof(server, staff, task_id, path):
+    read_json(put_photo(staff, task_id, path))
+    create_comment(staff, task_id, id=task_id)
+    assert staff.delete(f"/comments/{task_id}").status_code == 204
+    server.run_jobs()
+    assert list_statuses(path, staff) == [200]
+
+
+def test_a_pinned_comment_with_a_tasks_id_does_not_share_that_tasks_proof(
+    server, staff, baker, task_ids, path
+):
+    read_json(put_photo(staff, task_ids[0], path))
+    create_comment(staff, task_ids[0], id=task_ids[0], pinToNextInstance=True)
+    update_row(server, TaskInstance, task_ids[1], assignee_role_key="baker")
+    assert list_statuses(path, baker) == [404]

@@ -10,7 +10,7 @@ from crewmark.handbook.models import ProcedureSource
 from crewmark.integrations.transcriber import BYTES_PER_SECOND, TranscriberError, encode_wav
 from crewmark.orm import generate_id
 from tests.handbook.documents import SPEECH_PATH, create_paragraph, create_pdf
-from tests.handbook.factories import get_procedure, list_titles, patch_procedure
+from tests.handbook.factories import get_procedure, list_titles, patch_procedure, post_procedure
 from tests.media.factories import post_file
 from tests.support.server import START_TIME, read_error, read_json
 
@@ -160,3 +160,8 @@ class TestFailingEngine:
         draft = import_draft(site, "voice")
         assert draft["transcriptionOutcome"] == "failed"
         assert site.owner.get(f"/media/{draft['recordingPath']}").status_code == 200
+
+
+def test_a_procedure_cannot_take_the_id_of_an_unfinished_import(site, owner, stopped_processing):
+    response = post_procedure(owner, site, id=start_import(site)["id"])
+    assert read_error(response) == (409, "id_conflict")

@@ -1,6 +1,8 @@
 import errno
 import os
 from io import BytesIO
+from tempfile import SpooledTemporaryFile
+from unittest.mock import Mock
 
 import pytest
 from PIL import ExifTags, Image
@@ -111,3 +113,18 @@ def test_a_full_disk_is_a_retryable_error_and_leaves_no_file(site, staff, runtim
     assert read_error(response) == (503, "storage_unavailable")
     assert not list(runtime.settings.media_directory.glob("*/*"))
     assert upload_photo(staff, site)
+
+
+def test_a_full_temporary_directory_is_a_retryable_error(site, staff, monkeypatch):
+    disk_full_error = OSError(errno.ENOSPC, os.strerror(errno.ENOSPC))
+    monkeypatch.setattr(SpooledTemporaryFile, "rollover", Mock(side_effect=disk_full_error))
+    response = post_file(staff, site, bytes(2 * MEBIBYTE))
+    assert read_error(response) == (503, "storage_unavailable")
+
+
+def test_accepts_a_rotated_photo_with_a_malformed_exif_tag(site, staff):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation], exif[ExifTags.Base.Make] = 6, "Maker"
+    # Gives the text of Make (0x010F) to XResolution (0x011A), which holds a number.
+    malformed_exif = exif.tobytes().replace(b"\x01\x0f\x00\x02", b"\x01\x1a\x00\x02")
+    assert upload_and_open(staff, site, create_image(exif=malformed_exif)).size == (30, 40)

@@ -119,3 +119,15 @@ def test_pending_invites_are_limited(site, owner, monkeypatch):
     create_invite(owner, site)
 
     assert read_error(post_invite(owner, site)) == (422, "too_many_invites")
+
+
+@pytest.mark.parametrize(
+    ("day_count", "expected_code"), [(36, "invite_expired"), (38, "invite_not_found")]
+)
+def test_an_invite_is_deleted_30_days_after_it_expires(
+    server, site, clock, day_count, expected_code
+):
+    code = create_invite(site.owner, site, email="nida@example.com")["code"]
+    clock.advance(days=day_count)
+    server.run_jobs()
+    assert accept_invite(server.create_person(), code).json()["code"] == expected_code

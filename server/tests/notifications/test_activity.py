@@ -2,6 +2,8 @@ import pytest
 
 from crewmark.members.models import Membership
 from tests.comments.factories import create_comment, post_comment, update_row
+from tests.members.factories import patch_member
+from tests.shifts.factories import clock_in
 from tests.support.server import read_error, read_json
 from tests.tasks.factories import create_task
 
@@ -94,3 +96,14 @@ def test_a_refused_write_sends_no_push(owner, staff, task_id, push_sender):
     mention = {"mentionedMembershipIds": [staff.membership_id]}
     response = post_comment(owner, task_id, photoPaths=["missing.jpg"], **mention)
     assert (response.is_client_error, push_sender.sent) == (True, [])
+
+
+def test_a_demoted_manager_keeps_only_the_notifications_of_their_own_shifts(
+    server, site, staff, manager, clock
+):
+    clock_in(staff, site)
+    own_shift = clock_in(manager, site)
+    clock.advance(hours=17)
+    server.run_jobs()
+    read_json(patch_member(site.owner, manager, role="staff"))
+    assert [item["targetId"] for item in list_activity(manager)["items"]] == [own_shift["id"]]

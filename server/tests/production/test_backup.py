@@ -1,5 +1,6 @@
 import pytest
 
+from crewmark import backup
 from crewmark.backup import write_backup
 from tests.media.factories import upload_photo
 from tests.support.server import read_json
@@ -40,3 +41,12 @@ def test_a_missing_database_is_an_error_instead_of_an_empty_backup(runtime, tmp_
     settings = runtime.settings.model_copy(update={"database_url": f"sqlite:///{tmp_path}/no.db"})
     with pytest.raises(SystemExit, match="no existing database"):
         write_backup(settings, tmp_path / "backup")
+
+
+def test_a_file_that_is_still_being_written_is_copied_whole(runtime, tmp_path, monkeypatch):
+    upload_path = runtime.settings.media_directory / "ab" / "photo.jpg"
+    upload_path.parent.mkdir(parents=True)
+    upload_path.write_bytes(b"first half")
+    monkeypatch.setattr(backup, "copy_database", lambda *_: upload_path.write_bytes(b"both halves"))
+    write_backup(runtime.settings, tmp_path / "backup")
+    assert (tmp_path / "backup/media/ab/photo.jpg").read_bytes() == b"both halves"

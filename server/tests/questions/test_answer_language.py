@@ -86,5 +86,11 @@ class TestWithoutTranslator:
         )
         assert list_translation_requests(manager, site) == []
 
+    def test_deleting_the_procedure_deletes_its_notifications(self, site, staff, manager):
+        procedure_id = create_procedure(site)
+        ask(staff, site, LITHUANIAN_QUESTION)
+        assert manager.delete(f"/procedures/{procedure_id}").status_code == 204
+        assert manager.get("/notifications").json()["items"] == []
+
     def test_staff_cannot_list_translation_requests(self, site, staff):
         assert staff.get(f"/translation-requests?locationId={site.location_id}").status_code == 403

@@ -1,5 +1,8 @@
+import pytest
+
 from crewmark.questions.counts import count_open_questions
 from tests.comments.factories import clock_in
+from tests.members.factories import patch_member
 from tests.questions.factories import (
     UNCOVERED_QUESTION,
     ask,
@@ -102,3 +105,14 @@ def test_open_questions_are_counted_by_location(server, site, other_site, staff,
     post_reply(manager, ask(staff, site))
     counts = server.write(count_open_questions, [site.location_id, other_site.location_id])
     assert counts == {site.location_id: 1}
+
+
+@pytest.mark.parametrize("change", [{"active": False}, {"role": "staff"}])
+def test_an_open_question_moves_on_when_its_manager_steps_down(
+    site, staff, manager, push_sender, change
+):
+    ask(staff, site)
+    read_json(patch_member(site.owner, manager, **change))
+    [question] = list_questions(staff, site)
+    assert question["assignedManagerId"] == site.owner.membership_id
+    assert list_pushes(push_sender)[-1] == (site.owner.user_id, "questionEscalated")

@@ -24,9 +24,9 @@ def test_the_csv_has_one_row_a_shift_in_local_time(site, staff, manager, clock):
     response = request_report(manager, site, file_format="csv")
     assert response.content.decode().splitlines() == [
         "\ufeffMember,Business day,Clock-in,Clock-out,Hours,Hours awaiting review,Status,"
-        "Manual,Corrected,Seconds,Location,Time zone",
+        "Manual,Corrected,Seconds,Person ID,Location,Time zone",
         "Rūta Kazlauskaitė,2027-01-11,2027-01-11 08:00,2027-01-11 15:30,7.50,0.00,Counted,"
-        ",,27000,Old Town café,Europe/Vilnius",
+        f",,27000,{staff.user_id},Old Town café,Europe/Vilnius",
     ]
     assert response.headers["Content-Disposition"] == (
         'attachment; filename="hours-report-old-town-cafe-2027-01-04-2027-01-11.csv"'
@@ -116,3 +116,22 @@ def test_a_member_of_another_location_is_not_found(site, manager):
     outsider = site.add_sibling().add_person()
     response = request_report(manager, site, membershipId=outsider.membership_id)
     assert read_error(response) == (404, "not_found")
+
+
+@pytest.mark.parametrize("is_filtered", [False, True])
+def test_a_deleted_accounts_hours_at_two_locations_stay_one_total(site, staff, is_filtered):
+    sibling = site.add_sibling()
+    add_shift(site, staff, "2027-01-04 08:00")
+    add_shift(sibling, sibling.add_member(staff), "2027-01-05 08:00")
+    assert staff.delete("/me").status_code == 204
+    member_filter = {"membershipId": staff.membership_id} if is_filtered else {}
+    report = read_json(request_report(site.owner, site, allLocations=True, **member_filter))
+    assert [member["countedSeconds"] for member in report["members"]] == [16 * HOUR]
+
+
+def test_the_csv_tells_two_people_of_the_same_name_apart(site, staff):
+    people = [staff, site.add_person(staff.name)]
+    for person in people:
+        add_shift(site, person, "2027-01-04 08:00")
+    rows = read_csv(request_report(site.owner, site, file_format="csv"))
+    assert {row["Person ID"] for row in rows} == {person.user_id for person in people}

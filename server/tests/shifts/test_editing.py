@@ -11,6 +11,7 @@ from tests.shifts.factories import (
     get_shift,
     send_change,
     send_correction,
+    send_manual_shift,
 )
 from tests.support.server import START_TIME, read_error, read_json
 
@@ -195,3 +196,16 @@ def test_managers_own_correction_stays_flagged_after_any_clock_out(site, owner, 
 
 def test_owners_own_change_needs_no_approval(owner):
     assert not create_manual_shift(owner, owner)["needsReview"]
+
+
+def test_a_manager_who_rejoined_cannot_approve_their_earlier_shift(site, manager):
+    shift = create_manual_shift(manager, manager)
+    assert site.owner.delete(f"/members/{manager.membership_id}").status_code == 204
+    response = send_approval(site.add_member(manager, role="manager"), shift)
+    assert read_error(response) == (403, "shift_self_approval")
+
+
+def test_a_deleted_members_shift_cannot_overlap_theirs_at_another_location(site, staff):
+    create_manual_shift(site.owner, site.add_sibling().add_member(staff))
+    assert site.owner.delete(f"/members/{staff.membership_id}").status_code == 204
+    assert read_error(send_manual_shift(site.owner, staff)) == (409, "shift_overlap")

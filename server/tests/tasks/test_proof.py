@@ -90,3 +90,11 @@ def test_late_photo_is_refused_as_proof_and_kept_once_in_the_history(site, staff
     assert get_task(staff, task_id)["photoPath"] is None
     assert list_event_kinds(site, task_id) == ["completed", "photoKept"]
     assert manager.get(f"/media/{path}").status_code == 200
+
+
+def test_a_photo_refused_as_late_becomes_the_proof_after_an_undo(site, staff, manager, task_id):
+    read_json(complete_task(manager, task_id))
+    path = upload_photo(staff, site)
+    assert put_photo(staff, task_id, path).status_code == 409
+    read_json(manager.post(f"/tasks/{task_id}/undo", json={"id": generate_id()}))
+    assert read_json(put_photo(staff, task_id, path))["photoPath"] == path

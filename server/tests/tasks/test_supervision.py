@@ -1,5 +1,6 @@
 import pytest
 
+from tests.members.factories import patch_member
 from tests.support.server import read_error, read_json
 from tests.tasks.factories import (
     DAILY,
@@ -107,3 +108,10 @@ def test_skipping_a_templates_overdue_tasks_leaves_today_alone(site, manager, cl
     post_reason(manager, f"/task-templates/{template['id']}/skip-overdue")
 
     assert (list_statuses(site), list_statuses(site, "2027-01-12")) == (["skipped"], ["overdue"])
+
+
+def test_reopening_sends_no_push_to_a_completer_who_lost_access(site, task_id, staff, push_sender):
+    read_json(complete_task(staff, task_id))
+    read_json(patch_member(site.owner, staff, roleTags=[]))
+    read_json(post_reason(site.owner, f"/tasks/{task_id}/reopen"))
+    assert "taskReopened" not in [push.data["kind"] for push in push_sender.sent]

@@ -164,3 +164,10 @@ def test_list_tells_a_new_location_from_one_with_only_past_tasks(site, owner, cl
     clock.advance(days=1)
 
     assert read_json(owner.get(path))["hasAnyTemplate"] is True
+
+
+def test_reassigning_an_overdue_one_off_announces_no_task(site, staff, clock):
+    template = create_template(site, assigneeRoleTag="Baker")
+    clock.advance(hours=8)
+    edit_template(site, template, assigneeId=staff.membership_id)
+    assert (list_tasks(staff, site), list_notifications(staff)) == ([], [])

@@ -76,11 +76,13 @@ def test_a_text_is_sent_to_the_engine_once(site, staff, manager, runtime):
     assert runtime.translator.translated_texts == ["Title", "Body"]
 
 
-def test_an_expired_translation_is_removed_when_another_is_stored(site, staff, runtime, clock):
+def test_a_cached_translation_is_deleted_after_30_days(server, staff, runtime, clock):
     translate_interface(staff, ["Old"], "lt")
-    clock.advance(days=31)
-    for text in ("New", "Old"):
-        translate_interface(staff, [text], "lt")
+    clock.advance(days=29)
+    translate_interface(staff, ["New"], "lt")
+    clock.advance(days=2)
+    server.run_jobs()
+    translate_interface(staff, ["Old", "New"], "lt")
     assert runtime.translator.translated_texts == ["Old", "New", "Old"]
 
 

@@ -20,8 +20,9 @@ from crewmark.handbook.models import ProcedureSource, TranscriptionOutcome
 from crewmark.handbook.voice.audio import decode_recording
 from crewmark.handbook.voice.steps import render_steps
 from crewmark.integrations.transcriber import ProgressCallback, Transcriber, TranscriberError
+from crewmark.localization import get_base_language
 from crewmark.media.storage import get_file_path
-from crewmark.questions.retrieval.language import detect_language, get_base_language
+from crewmark.questions.retrieval.language import detect_language
 from crewmark.transactions import SystemRunner
 from crewmark.workers import run_in_worker
 

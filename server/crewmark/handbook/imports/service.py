@@ -17,9 +17,9 @@ from crewmark.handbook.models import (
     TranscriptionOutcome,
 )
 from crewmark.handbook.service import require_handbook_capacity
-from crewmark.idempotency import find_replayed_record
+from crewmark.idempotency import IdConflictError, find_replayed_record
 from crewmark.media.attachments import attach_media, detach_media
-from crewmark.media.models import MediaKind
+from crewmark.media.models import MediaKind, RecordType
 from crewmark.members.access import require_manager
 
 MAX_PROCESSING_COUNT = 3
@@ -71,11 +71,13 @@ def create_import(
     if find_replayed_record(context, ProcedureImport, request.id):
         return None
     if context.session.get(Procedure, request.id):
-        raise ConflictError("id_conflict", f"id {request.id} belongs to another record.")
+        raise IdConflictError(request.id)
     require_handbook_capacity(context, request.location_id)
     _require_import_capacity(context, request.location_id)
     source = ProcedureSource(request.source)
-    media = attach_media(context, member, request.path, MEDIA_KINDS[source], record_id=request.id)
+    media = attach_media(
+        context, member, request.path, MEDIA_KINDS[source], RecordType.PROCEDURE, request.id
+    )
     file_title = " ".join(PurePath(media.file_name).stem.replace("_", " ").split())
     record = ProcedureImport(
         id=request.id,
@@ -107,7 +109,7 @@ def finish_import(context: TransactionContext, import_id: str, result: Draft | F
         return
     keeps_file = isinstance(result, Draft) and record.source == ProcedureSource.VOICE
     if not keeps_file:
-        detach_media(context, record.id)
+        detach_media(context, RecordType.PROCEDURE, record.id)
     if isinstance(result, Failure):
         record.status, record.error_code = ImportStatus.FAILED, result.error_code
         return

@@ -167,6 +167,7 @@ def upgrade() -> None:
         "memberships",
         sa.Column("id", sa.Text(), nullable=False),
         sa.Column("user_id", sa.Text(), nullable=True),
+        sa.Column("person_id", sa.Text(), nullable=True),
         sa.Column("location_id", sa.Text(), nullable=False),
         sa.Column(
             "kind",
@@ -281,6 +282,7 @@ def upgrade() -> None:
         batch_op.create_index(
             batch_op.f("ix_invites_accepted_by_id"), ["accepted_by_id"], unique=False
         )
+        batch_op.create_index(batch_op.f("ix_invites_expires_at"), ["expires_at"], unique=False)
         batch_op.create_index(batch_op.f("ix_invites_inviter_id"), ["inviter_id"], unique=False)
         batch_op.create_index(
             batch_op.f("ix_invites_location_id_status_expires_at"),
@@ -440,7 +442,7 @@ def upgrade() -> None:
         sa.Column("membership_id", sa.Text(), nullable=False),
         sa.Column("location_id", sa.Text(), nullable=False),
         sa.Column("business_id", sa.Text(), nullable=False),
-        sa.Column("user_id", sa.Text(), nullable=True),
+        sa.Column("user_id", sa.Text(), nullable=False),
         sa.Column("business_day", sa.Date(), nullable=False),
         sa.Column(
             "status",
@@ -1114,6 +1116,13 @@ def upgrade() -> None:
     op.create_table(
         "media_attachments",
         sa.Column("path", sa.Text(), nullable=False),
+        sa.Column(
+            "record_type",
+            sa.Enum(
+                "task", "comment", "procedure", name="recordtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
         sa.Column("record_id", sa.Text(), nullable=False),
         sa.Column("task_id", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -1125,7 +1134,9 @@ def upgrade() -> None:
             name=op.f("fk_media_attachments_task_id"),
             ondelete="CASCADE",
         ),
-        sa.PrimaryKeyConstraint("path", "record_id", name=op.f("pk_media_attachments")),
+        sa.PrimaryKeyConstraint(
+            "path", "record_type", "record_id", name=op.f("pk_media_attachments")
+        ),
     )
     with op.batch_alter_table("media_attachments", schema=None) as batch_op:
         batch_op.create_index(

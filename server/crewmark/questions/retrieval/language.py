@@ -3,17 +3,13 @@
 import re
 import unicodedata
 
+from crewmark.localization import get_base_language
 from crewmark.questions.retrieval.glossary import load_glossary
 from crewmark.questions.retrieval.words import STEMMER_ALGORITHMS, is_function_word, split_words
 
 _LITHUANIAN_LETTER_PATTERN = re.compile(r"[ąčęėįšųūž]", re.IGNORECASE)
 _SAMPLE_LENGTH = 1000
 _MINIMUM_RECOGNIZED_SHARE = 0.6
-
-
-def get_base_language(language: str) -> str:
-    """Return "pt" for "pt-BR"."""
-    return language.partition("-")[0]
 
 
 def detect_language(text: str, default: str) -> str:
