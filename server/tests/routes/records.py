@@ -8,7 +8,7 @@ from crewmark.orm import generate_id
 from tests.comments.factories import create_comment
 from tests.food_safety.factories import add_fridge, log_reading
 from tests.handbook.factories import create_procedure, put_version
-from tests.media.factories import upload_photo
+from tests.media.factories import post_file, upload_photo
 from tests.members.factories import create_invite
 from tests.questions.factories import ask, post_reply
 from tests.shifts.factories import clock_in, create_manual_shift
@@ -119,6 +119,18 @@ class Records:
         procedure = create_procedure(self.site)
         read_json(put_version(self.site.owner, procedure))
         return procedure["id"]
+
+    @property
+    def document_path(self):
+        """A new upload each time, since an import deletes its document."""
+        response = post_file(self.site.owner, self.site, b"1. Lock.", "till.txt", kind="document")
+        return read_json(response)["path"]
+
+    @cached_property
+    def import_id(self):
+        body = {"id": generate_id(), "locationId": self.location_id, "path": self.document_path}
+        body |= {"source": "document", "language": "en"}
+        return read_json(self.site.owner.post("/procedure-imports", json=body))["id"]
 
     @cached_property
     def question_id(self):

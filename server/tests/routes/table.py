@@ -168,6 +168,14 @@ ROUTES = [
     ),
     Route("DELETE /procedures/{procedure_id}/versions/{language}", MANAGER, path_params=LITHUANIAN),
     Route("GET /procedure-languages", MANAGER, query=LOCATION),
+    # An import belongs to the manager who uploaded its file, who is the owner here.
+    Route(
+        "POST /procedure-imports",
+        OWNER,
+        NEW_AT_LOCATION | LITHUANIAN | {"source": "document", "path": Ref("document_path")},
+        refusal_code="media_not_found",
+    ),
+    Route("GET /procedure-imports/{import_id}", OWNER),
     # Questions and translation
     Route("POST /questions", MEMBER, NEW_AT_LOCATION | TEXT),
     Route("GET /questions", MEMBER, query=LOCATION),
