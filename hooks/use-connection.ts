@@ -15,3 +15,10 @@ export function useIsOnline(): boolean {
 export function useIsServerReachable(): boolean {
   return useStore(serverReachability);
 }
+
+/** Whether the phone has a network and the server answers over it. */
+export function useIsConnected(): boolean {
+  const isOnline = useIsOnline();
+  const isServerReachable = useIsServerReachable();
+  return isOnline && isServerReachable;
+}

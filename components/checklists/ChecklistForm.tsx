@@ -18,7 +18,6 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { type Checklist, MAX_ITEM_COUNT } from "@/lib/checklists/checklist-form";
 import { formatNameList } from "@/lib/format";
 import { playHaptic } from "@/lib/haptics";
-import { describeError } from "@/lib/i18n";
 import { sizes, spacing } from "@/lib/theme";
 
 import { ChecklistItemCard } from "./ChecklistItemCard";
@@ -47,7 +46,7 @@ export function ChecklistForm({ checklist, onSaved }: ChecklistFormProps) {
         allowLeave();
         onSaved(id);
       },
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     }),
   );
 

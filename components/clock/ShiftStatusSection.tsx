@@ -2,8 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useCurrentShift } from "@/hooks/clock/use-clock";
-import { useMembership } from "@/hooks/session/use-membership";
-import { useMembershipAt } from "@/hooks/shifts/use-shifts";
+import { useMembership, useMembershipAt } from "@/hooks/session/use-membership";
 import { useIsOnline } from "@/hooks/use-connection";
 import { useNow } from "@/hooks/use-now";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";

@@ -6,15 +6,13 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { listStoredMentions } from "@/lib/comments/mentions";
 import { splitIntoSegments } from "@/lib/comments/segments";
 import type { DisplayComment } from "@/lib/comments/timeline";
-import { describeError } from "@/lib/i18n";
 import { colors } from "@/lib/theme";
 
 type CommentTextProps = TextProps & { comment: DisplayComment };
 
 export function CommentText({ comment, ...textProps }: CommentTextProps) {
   const toast = useToast();
-  const openLink = (url: string) =>
-    openBrowserAsync(url).catch((error) => toast.error(describeError(error)));
+  const openLink = (url: string) => openBrowserAsync(url).catch(toast.reportError);
 
   return (
     <Text tone={comment.delivery ? "secondary" : "primary"} {...textProps}>

@@ -8,7 +8,6 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useUpdateBusiness } from "@/hooks/plans/use-plan";
 import type { Schemas } from "@/lib/api/types";
-import { describeError } from "@/lib/i18n";
 import type { Module } from "@/lib/plans";
 
 const MODULES: { module: Module; icon: IconName }[] = [
@@ -30,7 +29,7 @@ export function ModuleSwitches({ business }: { business: Schemas["BusinessSummar
     const otherModules = enabledModules.filter((enabledModule) => enabledModule !== module);
     mutate(
       { enabledModules: isOn ? [...otherModules, module] : otherModules },
-      { onError: (error) => toast.error(describeError(error)) },
+      { onError: toast.reportError },
     );
   }
 

@@ -8,7 +8,6 @@ import { Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useQuestionActions } from "@/hooks/questions/use-question-actions";
 import { useMembership } from "@/hooks/session/use-membership";
-import { describeError } from "@/lib/i18n";
 import type { Question } from "@/lib/questions/types";
 import { spacing } from "@/lib/theme";
 
@@ -60,7 +59,7 @@ export function Exchange({ question, onLayout }: ExchangeProps) {
               loading={escalate.isPending}
               onPress={() =>
                 escalate.mutate(undefined, {
-                  onError: (error) => toast.error(describeError(error)),
+                  onError: toast.reportError,
                 })
               }
             />

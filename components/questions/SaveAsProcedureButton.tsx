@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useQuestionActions } from "@/hooks/questions/use-question-actions";
-import { describeError } from "@/lib/i18n";
 import type { Question } from "@/lib/questions/types";
 
 /** Saves the reply as a draft and opens it for review, or opens the procedure already saved. */
@@ -23,7 +22,7 @@ export function SaveAsProcedureButton({ question }: { question: Question }) {
           navigation.navigate("ProcedureEditor", { procedureId: savedProcedureId });
         }
       },
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     });
   }
 

@@ -5,8 +5,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { ListRow } from "@/components/ui/ListRow";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import type { ReportMember } from "@/lib/reports/export-request";
-
-const MIN_SEARCHABLE_COUNT = 10;
+import { MAX_UNSEARCHABLE_COUNT } from "@/lib/text";
 
 type MemberFilterRowProps = {
   members: readonly ReportMember[];
@@ -34,7 +33,7 @@ export function MemberFilterRow({ members, value, onChange }: MemberFilterRowPro
         visible={isSheetVisible}
         title={t("reports.hours.member")}
         subtitle={t("reports.hours.memberHint")}
-        searchable={members.length >= MIN_SEARCHABLE_COUNT}
+        searchable={members.length > MAX_UNSEARCHABLE_COUNT}
         options={[
           { value: null, label: t("reports.hours.everyone"), icon: "users" },
           ...memberOptions,

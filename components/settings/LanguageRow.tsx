@@ -9,7 +9,7 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { useProfile, useUpdateProfile } from "@/hooks/session/use-profile";
 import { useInterfaceTranslationQuery } from "@/hooks/translation/use-interface-translation";
 import { useTranslationLanguages } from "@/hooks/translation/use-translation-languages";
-import { describeError, isLanguage } from "@/lib/i18n";
+import { isLanguage } from "@/lib/i18n";
 import { colors } from "@/lib/theme";
 
 /** Chooses the app's language among the built-in and the machine-translated ones. */
@@ -59,12 +59,7 @@ export function LanguageRow() {
           label: name,
           subtitle: isLanguage(code) ? undefined : t("translation.machineTranslation"),
         }))}
-        onSelect={(code) =>
-          updateProfile.mutate(
-            { locale: code },
-            { onError: (error) => toast.error(describeError(error)) },
-          )
-        }
+        onSelect={(code) => updateProfile.mutate({ locale: code }, { onError: toast.reportError })}
       />
     </View>
   );

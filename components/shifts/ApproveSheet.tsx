@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { useToast } from "@/components/ui/ToastProvider";
+import { useMembershipAt } from "@/hooks/session/use-membership";
 import { useApproveShift } from "@/hooks/shifts/use-shift-changes";
-import { useMembershipAt } from "@/hooks/shifts/use-shifts";
 import { useNow } from "@/hooks/use-now";
 import { formatDay, formatDuration } from "@/lib/format";
 import { formatTimeRange, getWorkedSeconds } from "@/lib/shifts/hours";

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 
@@ -9,9 +8,9 @@ import { IconButton } from "@/components/ui/IconButton";
 import { listContentStyle } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useAttendance } from "@/hooks/shifts/use-shifts";
-import { useBusinessDay } from "@/hooks/use-now";
 import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { useSelectedDay } from "@/hooks/use-selected-day";
 import { spacing } from "@/lib/theme";
 
 import { AttendanceLists } from "./AttendanceLists";
@@ -20,10 +19,7 @@ import { AttendanceLists } from "./AttendanceLists";
 export function AttendanceView() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useBusinessDay();
-  // Null follows the business day as it rolls over.
-  const [chosenDay, setChosenDay] = useState<string | null>(null);
-  const day = chosenDay ?? today;
+  const { day, today, selectDay } = useSelectedDay();
   const query = useAttendance(day);
   const refreshProps = usePullToRefresh(query.refetch);
   useRefetchOnFocus(query);
@@ -35,12 +31,7 @@ export function AttendanceView() {
     >
       <View style={styles.toolbar}>
         <View style={styles.stepper}>
-          <DayStepper
-            value={day}
-            today={today}
-            maximumDate={today}
-            onChange={(newDay) => setChosenDay(newDay === today ? null : newDay)}
-          />
+          <DayStepper value={day} today={today} maximumDate={today} onChange={selectDay} />
         </View>
         <IconButton
           icon="plus"

@@ -11,7 +11,7 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { Screen } from "@/components/ui/Screen";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useDiscardGuard } from "@/hooks/forms/use-discard-guard";
-import { useMembershipAt } from "@/hooks/shifts/use-shifts";
+import { useMembershipAt } from "@/hooks/session/use-membership";
 import { useNow } from "@/hooks/use-now";
 import { formatDuration } from "@/lib/format";
 import { describeError, getErrorText, i18n } from "@/lib/i18n";

@@ -3,14 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { Avatar } from "@/components/ui/Avatar";
-import { IconText } from "@/components/ui/IconText";
+import { FieldError } from "@/components/ui/FieldError";
 import { ListRow } from "@/components/ui/ListRow";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useMembers } from "@/hooks/team/use-members";
-
-const MAX_UNSEARCHABLE_OPTION_COUNT = 8;
+import { MAX_UNSEARCHABLE_COUNT } from "@/lib/text";
 
 type ShiftMemberFieldProps = {
   value: string;
@@ -47,16 +46,12 @@ export function ShiftMemberField({ value, error, onChange }: ShiftMemberFieldPro
           </RowGroup>
         )}
       </QueryBoundary>
-      {error ? (
-        <IconText icon="alert-circle" tone="danger">
-          {error}
-        </IconText>
-      ) : null}
+      <FieldError message={error} />
       <OptionSheet
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
         title={t("shifts.editor.member")}
-        searchable={options.length > MAX_UNSEARCHABLE_OPTION_COUNT}
+        searchable={options.length > MAX_UNSEARCHABLE_COUNT}
         options={options}
         value={value}
         onSelect={onChange}

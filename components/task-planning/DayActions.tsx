@@ -9,7 +9,6 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { useDayClosure } from "@/hooks/task-planning/use-day-closure";
 import { useOverdueGroups } from "@/hooks/tasks/use-overdue-tasks";
 import { formatDay } from "@/lib/format";
-import { describeError } from "@/lib/i18n";
 
 /** The rows under a day's tasks: earlier overdue tasks, and skipping or reopening the day. */
 export function DayActions({ day, isClosed }: { day: string; isClosed: boolean }) {
@@ -22,7 +21,7 @@ export function DayActions({ day, isClosed }: { day: string; isClosed: boolean }
   function submitReopening() {
     reopenDay.mutate(undefined, {
       onSuccess: () => toast.success(t("taskPlanning.reopenDay.result")),
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     });
   }
 

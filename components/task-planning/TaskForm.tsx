@@ -20,7 +20,6 @@ import { useSchedulePreview } from "@/hooks/task-planning/use-schedule-preview";
 import { useSaveTemplate } from "@/hooks/task-planning/use-templates";
 import { useBusinessDay } from "@/hooks/use-now";
 import { addDays } from "@/lib/business-day";
-import { describeError } from "@/lib/i18n";
 import { taskFormSchema, type TaskFormValues } from "@/lib/task-planning/task-form";
 import type { Recurrence, TaskTemplate } from "@/lib/task-planning/types";
 
@@ -84,7 +83,7 @@ export function TaskForm({ defaultValues, template, createdChecklistId }: TaskFo
         allowLeave();
         navigation.goBack();
       },
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     }),
   );
 

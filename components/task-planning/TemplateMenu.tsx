@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useChangeTemplateState } from "@/hooks/task-planning/use-templates";
-import { describeError } from "@/lib/i18n";
 import type { TaskTemplate } from "@/lib/task-planning/types";
 
 const STATE_ACTIONS = {
@@ -31,7 +30,7 @@ export function TemplateMenu({ template, onClose }: TemplateMenuProps) {
         action: { label: t("common.undo"), onPress: () => void runStateAction(id, inverse) },
       });
     } catch (error) {
-      toast.error(describeError(error));
+      toast.reportError(error);
     }
   }
 

@@ -10,7 +10,6 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { useResendInvite, useRevokeInvite } from "@/hooks/team/use-invites";
 import { useCopyText } from "@/hooks/use-copy-text";
 import { formatDateTime } from "@/lib/format";
-import { describeError } from "@/lib/i18n";
 import { getInviteState, type Invite } from "@/lib/team/invites";
 import { describeMember } from "@/lib/team/members";
 
@@ -32,7 +31,7 @@ export function InviteDetails({ invite, nowMs, timezone }: InviteDetailsProps) {
   function resend() {
     resendInvite.mutate(undefined, {
       onSuccess: () => toast.success(t(invite.email ? "team.invite.sent" : "team.invite.renewed")),
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     });
   }
 

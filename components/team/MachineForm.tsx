@@ -15,7 +15,6 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { useDiscardGuard } from "@/hooks/forms/use-discard-guard";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useSaveMachine } from "@/hooks/team/use-member-mutations";
-import { describeError } from "@/lib/i18n";
 import { formatLimitTexts, machineFormSchema } from "@/lib/team/machine-form";
 import { getTemperatureLimits, type MachineKind, type Member } from "@/lib/team/members";
 import { TEMPERATURE_PRESETS } from "@/lib/temperature";
@@ -54,7 +53,7 @@ export function MachineForm({ kind, member }: { kind: MachineKind; member?: Memb
         allowLeave();
         navigation.goBack();
       },
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     }),
   );
 

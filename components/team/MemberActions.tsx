@@ -8,7 +8,6 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useDeleteMember, useUpdateMember } from "@/hooks/team/use-member-mutations";
-import { describeError } from "@/lib/i18n";
 import { canManageMember, hasDeletedAccount, type MemberDetail } from "@/lib/team/members";
 
 import { DeactivateSheet } from "./DeactivateSheet";
@@ -30,7 +29,7 @@ export function MemberActions({ member }: { member: MemberDetail }) {
       { active: true },
       {
         onSuccess: () => toast.success(t("team.member.reactivatedToast")),
-        onError: (error) => toast.error(describeError(error)),
+        onError: toast.reportError,
       },
     );
   }

@@ -10,7 +10,6 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { useProfile } from "@/hooks/session/use-profile";
 import { useAddMemberToLocation } from "@/hooks/team/use-member-mutations";
 import type { Location } from "@/lib/api/types";
-import { describeError } from "@/lib/i18n";
 import { canManageMember, type MemberDetail } from "@/lib/team/members";
 
 /** Where a person works, among the locations that the user manages. Hidden if that is only one. */
@@ -33,7 +32,7 @@ export function MemberLocations({ member }: { member: MemberDetail }) {
   function addMember({ id, name }: Location) {
     addToLocation.mutate(id, {
       onSuccess: () => toast.success(t("team.member.addedToLocation", { location: name })),
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     });
   }
 

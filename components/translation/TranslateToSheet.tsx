@@ -8,11 +8,8 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Sheet } from "@/components/ui/Sheet";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useToast } from "@/components/ui/ToastProvider";
-import {
-  useEngineLanguages,
-  useSaveLocationLanguages,
-} from "@/hooks/translation/use-translation-languages";
-import { describeError } from "@/lib/i18n";
+import { useUpdateLocation } from "@/hooks/geofence/use-update-location";
+import { useEngineLanguages } from "@/hooks/translation/use-translation-languages";
 
 const MAX_LANGUAGE_COUNT = 20;
 
@@ -32,7 +29,7 @@ export function TranslateToSheet({
   const { t } = useTranslation();
   const toast = useToast();
   const query = useEngineLanguages(visible);
-  const saveLanguages = useSaveLocationLanguages();
+  const updateLocation = useUpdateLocation();
 
   function toggleLanguage(code: string, isSelected: boolean) {
     if (!isSelected) return onChange(selectedCodes.filter((other) => other !== code));
@@ -41,13 +38,16 @@ export function TranslateToSheet({
   }
 
   function save() {
-    saveLanguages.mutate(selectedCodes, {
-      onSuccess() {
-        toast.success(t("common.saved"));
-        onClose();
+    updateLocation.mutate(
+      { translateTo: selectedCodes },
+      {
+        onSuccess() {
+          toast.success(t("common.saved"));
+          onClose();
+        },
+        onError: toast.reportError,
       },
-      onError: (error) => toast.error(describeError(error)),
-    });
+    );
   }
 
   return (
@@ -58,7 +58,7 @@ export function TranslateToSheet({
       subtitle={t("translation.location.sheetSubtitle")}
       footer={
         query.data?.length ? (
-          <Button label={t("common.save")} loading={saveLanguages.isPending} onPress={save} />
+          <Button label={t("common.save")} loading={updateLocation.isPending} onPress={save} />
         ) : undefined
       }
     >

@@ -11,7 +11,9 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { createRequiredContext } from "@/lib/create-required-context";
 import { playHaptic } from "@/lib/haptics";
+import { describeError } from "@/lib/i18n";
 import { spacing } from "@/lib/theme";
 
 import { Toast, type ToastProps } from "./Toast";
@@ -22,7 +24,10 @@ const LONG_DURATION_MS = 7000;
 const BOTTOM_CLEARANCE = 112;
 
 type ShowToast = (message: string, options?: Pick<ToastProps, "action">) => void;
-type ToastApi = Record<ToastProps["kind"], ShowToast>;
+type ToastApi = Record<ToastProps["kind"], ShowToast> & {
+  /** Shows the translated cause of anything thrown. It fits a mutation's `onError`. */
+  reportError: (error: unknown) => void;
+};
 type OutletState = {
   toast: ToastProps | null;
   /** The outlet in the topmost modal, which shows the toast in place of the root. */
@@ -30,14 +35,10 @@ type OutletState = {
   setOutletIds: (update: (outletIds: string[]) => string[]) => void;
 };
 
-const ToastApiContext = createContext<ToastApi | null>(null);
+const [ToastApiContext, useToast] = createRequiredContext<ToastApi>("ToastApiContext");
 const OutletContext = createContext<OutletState | null>(null);
 
-export function useToast(): ToastApi {
-  const api = useContext(ToastApiContext);
-  if (!api) throw new Error("useToast must be called inside ToastProvider.");
-  return api;
-}
+export { useToast };
 
 /** Shows one toast at a time; a new one replaces it. */
 export function ToastProvider({ children }: { children: ReactNode }) {
@@ -58,7 +59,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
         };
         setToast({ kind, message, action: action && { label: action.label, onPress } });
       };
-    return { success: createShow("success"), error: createShow("error"), info: createShow("info") };
+    const showError = createShow("error");
+    return {
+      success: createShow("success"),
+      error: showError,
+      info: createShow("info"),
+      reportError: (error: unknown) => showError(describeError(error)),
+    };
   }, []);
 
   useEffect(() => {

@@ -2,11 +2,11 @@ import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "@/hooks/session/use-membership";
+import { useRefreshLocation } from "@/hooks/session/use-refresh-location";
 import { useApi } from "@/hooks/session/use-session";
-import { useRefreshLocation } from "@/hooks/task-planning/use-templates";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useRequestId } from "@/hooks/use-request-id";
-import { fetchAllPages } from "@/lib/api/fetch-all-pages";
+import { fetchAllPages } from "@/lib/api/pagination";
 import type { Checklist, ChecklistFields } from "@/lib/checklists/checklist-form";
 import { EDITOR_QUERY_OPTIONS } from "@/lib/query/query-client";
 

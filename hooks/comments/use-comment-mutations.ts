@@ -7,7 +7,6 @@ import { useMembership } from "@/hooks/session/use-membership";
 import type { Schemas } from "@/lib/api/types";
 import { applyReaction, mergeComments, type ReactionChange } from "@/lib/comments/thread";
 import type { Comment, Thread } from "@/lib/comments/types";
-import { describeError } from "@/lib/i18n";
 
 import {
   getThreadKey,
@@ -23,7 +22,7 @@ function useCommentCallbacks(scope: ThreadScope) {
   return {
     onSuccess: (comment: Comment) =>
       updateCachedThread(scope, (thread) => mergeComments(thread, [comment])),
-    onError: (error: Error) => toast.error(describeError(error)),
+    onError: toast.reportError,
   };
 }
 
@@ -86,6 +85,6 @@ export function useSetMuted(scope: ThreadScope) {
       updateCachedThread(scope, (thread) => ({ ...thread, muted }));
       toast.success(t(muted ? "comments.mute.turnedOn" : "comments.mute.turnedOff"));
     },
-    onError: (error) => toast.error(describeError(error)),
+    onError: toast.reportError,
   });
 }

@@ -3,7 +3,6 @@ import { useCallback, useEffect, useState } from "react";
 
 import { useToast } from "@/components/ui/ToastProvider";
 import { keepNewestComments, mergeOlderPage } from "@/lib/comments/thread";
-import { describeError } from "@/lib/i18n";
 
 import {
   fetchThreadPage,
@@ -54,7 +53,7 @@ export function useCommentHighlight(scope: ThreadScope) {
         }
         setHighlightedId(commentId);
       } catch (error) {
-        toast.error(describeError(error));
+        toast.reportError(error);
       }
     },
     [scope, toast],

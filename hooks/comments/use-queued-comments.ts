@@ -2,7 +2,7 @@ import { useMemo } from "react";
 
 import { useQueueEntries, useQueueState } from "@/hooks/offline-queue/use-offline-queue";
 import { useMembership } from "@/hooks/session/use-membership";
-import { useIsOnline, useIsServerReachable } from "@/hooks/use-connection";
+import { useIsConnected } from "@/hooks/use-connection";
 import type { Delivery, DisplayComment } from "@/lib/comments/timeline";
 import type { Thread } from "@/lib/comments/types";
 import { describeError } from "@/lib/i18n";
@@ -30,7 +30,7 @@ export function useQueuedComments(taskId: string, thread: Thread | undefined): D
   const transfer = useQueueState(({ transfer }) =>
     entries.some((entry) => entry.id === transfer?.entryId) ? transfer : null,
   );
-  const isConnected = [useIsOnline(), useIsServerReachable()].every(Boolean);
+  const isConnected = useIsConnected();
 
   return useMemo(
     () =>

@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 
 import { notificationKeys } from "@/hooks/notifications/use-notifications";
 import { useMembership } from "@/hooks/session/use-membership";
-import { useIsOnline, useIsServerReachable } from "@/hooks/use-connection";
+import { useIsConnected } from "@/hooks/use-connection";
 import { getReadSequence, listUnreadComments } from "@/lib/comments/thread";
 import type { Thread } from "@/lib/comments/types";
 
@@ -48,7 +48,9 @@ export function useReadState(scope: ThreadScope, thread: Thread, isCurrent: bool
     (comment) => comment.sequence <= seenSequence,
   )?.id;
   const sendReadMarker = useSendReadMarker(scope);
-  const canSend = [useIsFocused(), useIsOnline(), useIsServerReachable()].every(Boolean);
+  const isFocused = useIsFocused();
+  const isConnected = useIsConnected();
+  const canSend = isFocused && isConnected;
   useEffect(() => {
     if (markerId && canSend) sendReadMarker(markerId);
   }, [canSend, markerId, sendReadMarker]);

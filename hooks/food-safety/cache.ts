@@ -1,11 +1,9 @@
-import type { InfiniteData, QueryClient } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
 
-import type { Schemas } from "@/lib/api/types";
+import type { Pages } from "@/lib/api/pagination";
 import { mergeReadings, type TemperatureUnit, type TempLog } from "@/lib/food-safety/readings";
 
 import { foodSafetyKeys } from "./keys";
-
-type HistoryPages = InfiniteData<Schemas["Page_TempLogResponse_"]>;
 
 /** Shows a new or changed `log` at once, then refreshes the location's temperatures. */
 export async function storeTempLog(queryClient: QueryClient, log: TempLog) {
@@ -22,7 +20,7 @@ export async function storeTempLog(queryClient: QueryClient, log: TempLog) {
     units?.map((unit) => (unit.id === equipmentId ? updateUnit(unit) : unit)),
   );
   // The history is merged by id when it is read, so the last copy of `log` replaces any other.
-  queryClient.setQueryData<HistoryPages>(
+  queryClient.setQueryData<Pages<TempLog>>(
     foodSafetyKeys.history(locationId, equipmentId),
     (data) =>
       data && {

@@ -2,6 +2,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { useMembership } from "@/hooks/session/use-membership";
 import { useApi } from "@/hooks/session/use-session";
+import { CURSOR_QUERY_OPTIONS, listPageItems } from "@/lib/api/pagination";
 import type { Schemas } from "@/lib/api/types";
 
 import { foodSafetyKeys } from "./keys";
@@ -13,9 +14,8 @@ export function useChecks(kind: Schemas["CheckKind"]) {
     queryKey: foodSafetyKeys.checks(locationId, kind),
     queryFn: ({ pageParam }) =>
       api.get("/checks", { params: { query: { locationId, kind, cursor: pageParam } } }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_QUERY_OPTIONS,
+    select: listPageItems,
     staleTime: 0,
   });
 }

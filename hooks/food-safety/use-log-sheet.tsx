@@ -7,7 +7,7 @@ import {
 } from "@/components/food-safety/LogTemperatureSheet";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useEnqueue } from "@/hooks/offline-queue/use-offline-queue";
-import { useIsOnline, useIsServerReachable } from "@/hooks/use-connection";
+import { useIsConnected } from "@/hooks/use-connection";
 import type { TemperatureUnit } from "@/lib/food-safety/readings";
 import { formatCelsius, isWithinLimits } from "@/lib/temperature";
 
@@ -18,8 +18,7 @@ export function useLogSheet() {
   const { t, i18n } = useTranslation();
   const toast = useToast();
   const enqueue = useEnqueue(logTemperatureWrite);
-  const isOnline = useIsOnline();
-  const isServerReachable = useIsServerReachable();
+  const isConnected = useIsConnected();
   const [unit, setUnit] = useState<TemperatureUnit>();
   const [isVisible, setIsVisible] = useState(false);
 
@@ -31,7 +30,7 @@ export function useLogSheet() {
   async function saveReading({ id, name, minC, maxC }: TemperatureUnit, input: ReadingInput) {
     if (!(await enqueue(id, { ...input, unitName: name, minC, maxC }))) return false;
     setIsVisible(false);
-    if (!(isOnline && isServerReachable) && !isWithinLimits(input.valueC, { minC, maxC })) {
+    if (!isConnected && !isWithinLimits(input.valueC, { minC, maxC })) {
       toast.error(t("foodSafety.unsentFail"));
     } else {
       const value = formatCelsius(input.valueC, i18n.language);

@@ -9,6 +9,7 @@ import {
 import { useQueueEntries } from "@/hooks/offline-queue/use-offline-queue";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useApi } from "@/hooks/session/use-session";
+import { CURSOR_QUERY_OPTIONS, listPageItems } from "@/lib/api/pagination";
 import {
   mergeReadings,
   type Reading,
@@ -49,9 +50,8 @@ export function useTemperatureHistory(equipmentId: string) {
     queryKey: foodSafetyKeys.history(locationId, equipmentId),
     queryFn: ({ pageParam }) =>
       api.get("/temp-logs", { params: { query: { equipmentId, cursor: pageParam } } }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_QUERY_OPTIONS,
+    select: listPageItems,
     staleTime: 0,
   });
 }

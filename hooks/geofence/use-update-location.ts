@@ -1,14 +1,13 @@
-import { useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 
 import { useMembership } from "@/hooks/session/use-membership";
 import { useRefreshProfile } from "@/hooks/session/use-profile";
+import { useRefreshLocation } from "@/hooks/session/use-refresh-location";
 import { useApi } from "@/hooks/session/use-session";
 import type { Schemas } from "@/lib/api/types";
-import { createLocationFilter } from "@/lib/query/query-client";
 
 export function useUpdateLocation() {
   const api = useApi();
-  const queryClient = useQueryClient();
   const refreshProfile = useRefreshProfile();
   const { locationId } = useMembership();
   return useMutation({
@@ -18,6 +17,6 @@ export function useUpdateLocation() {
       await refreshProfile();
     },
     // A new day start or time zone moves the location's tasks.
-    onSuccess: () => void queryClient.invalidateQueries(createLocationFilter(locationId)),
+    onSuccess: useRefreshLocation(),
   });
 }

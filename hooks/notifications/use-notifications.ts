@@ -1,17 +1,16 @@
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  useMutation,
-  useQuery,
-  useQueryClient,
-} from "@tanstack/react-query";
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { useApi } from "@/hooks/session/use-session";
+import {
+  CURSOR_QUERY_OPTIONS,
+  listPageItems,
+  mapPageItems,
+  type Pages,
+} from "@/lib/api/pagination";
 import type { Schemas } from "@/lib/api/types";
 import { getServerNow } from "@/lib/server-time";
 
 export type ActivityItem = Schemas["NotificationResponse"];
-type ActivityPages = InfiniteData<Schemas["Page_NotificationResponse_"]>;
 
 const UNREAD_POLL_INTERVAL_MS = 30_000;
 
@@ -27,9 +26,8 @@ export function useNotifications() {
     queryKey: notificationKeys.list,
     queryFn: ({ pageParam }) =>
       api.get("/notifications", { params: { query: { cursor: pageParam } } }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_QUERY_OPTIONS,
+    select: listPageItems,
     staleTime: 0,
   });
 }
@@ -53,13 +51,9 @@ export function useMarkNotificationsRead() {
     const readAt = new Date(getServerNow()).toISOString();
     const markItem = (item: ActivityItem) =>
       id === null || item.id === id ? { ...item, readAt: item.readAt ?? readAt } : item;
-    queryClient.setQueryData<ActivityPages>(
+    queryClient.setQueryData<Pages<ActivityItem>>(
       notificationKeys.list,
-      (data) =>
-        data && {
-          ...data,
-          pages: data.pages.map((page) => ({ ...page, items: page.items.map(markItem) })),
-        },
+      (data) => data && mapPageItems(data, markItem),
     );
   }
 
@@ -72,7 +66,7 @@ export function useMarkNotificationsRead() {
           }),
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: notificationKeys.all }),
     onMutate(id) {
-      const previousPages = queryClient.getQueryData<ActivityPages>(notificationKeys.list);
+      const previousPages = queryClient.getQueryData<Pages<ActivityItem>>(notificationKeys.list);
       markCachedItems(id);
       return { previousPages };
     },

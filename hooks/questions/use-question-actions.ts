@@ -1,25 +1,15 @@
-import { type InfiniteData, useMutation, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 
 import { useMembership } from "@/hooks/session/use-membership";
 import { useApi } from "@/hooks/session/use-session";
-import type { Schemas } from "@/lib/api/types";
+import { mapPageItems, type Pages } from "@/lib/api/pagination";
 import type { Question } from "@/lib/questions/types";
 
 import { questionKeys } from "./use-questions";
 
-type QuestionPages = InfiniteData<Schemas["Page_QuestionResponse_"]>;
-
-function replaceQuestion(data: QuestionPages, question: Question): QuestionPages {
-  const pages = data.pages.map((page) => ({
-    ...page,
-    items: page.items.map((item) => (item.id === question.id ? question : item)),
-  }));
-  return { ...data, pages };
-}
-
-function prependQuestion(data: QuestionPages | undefined, question: Question): QuestionPages {
+function prependQuestion(data: Pages<Question> | undefined, question: Question): Pages<Question> {
   const [firstPage = { items: [], nextCursor: null }, ...otherPages] = data?.pages ?? [];
   const items = [question, ...firstPage.items.filter(({ id }) => id !== question.id)];
   return {
@@ -36,9 +26,9 @@ function useQuestionMutation<Variables>(send: (variables: Variables) => Promise<
     mutationFn: send,
     onSuccess(question) {
       queryClient.setQueryData(questionKeys.detail(locationId, question.id), question);
-      queryClient.setQueriesData<QuestionPages>(
+      queryClient.setQueriesData<Pages<Question>>(
         { queryKey: questionKeys.lists(locationId) },
-        (data) => data && replaceQuestion(data, question),
+        (data) => data && mapPageItems(data, (item) => (item.id === question.id ? question : item)),
       );
     },
     // After a conflict, this loads the other manager's reply.
@@ -61,7 +51,7 @@ export function useAskQuestion() {
     unconfirmedBody.current = undefined;
     const queryKey = questionKeys.list(locationId, "own");
     await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<QuestionPages>(queryKey, (data) => prependQuestion(data, question));
+    queryClient.setQueryData<Pages<Question>>(queryKey, (data) => prependQuestion(data, question));
     return question;
   });
 }

@@ -5,7 +5,6 @@ import { z } from "zod";
 
 import { useToast } from "@/components/ui/ToastProvider";
 import { getFirstName } from "@/lib/format";
-import { describeError } from "@/lib/i18n";
 import { MAX_REPLY_LENGTH } from "@/lib/questions/types";
 import { createRequiredTextSchema } from "@/lib/text-schema";
 
@@ -26,7 +25,7 @@ export function useReplyForm(questionId: string) {
         reset();
         toast.success(t("questions.reply.sent", { name: getFirstName(askerName) }));
       },
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     }),
   );
 

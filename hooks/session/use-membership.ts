@@ -1,6 +1,8 @@
 import type { OwnMembership } from "@/lib/api/types";
 import { createRequiredContext } from "@/lib/create-required-context";
 
+import { useProfile } from "./use-profile";
+
 export type CurrentMembership = OwnMembership & {
   /** True for an owner too. */
   isManager: boolean;
@@ -29,4 +31,11 @@ export function useMembership(): CurrentMembership {
   const { membership } = useLocationSelection();
   if (!membership) throw new Error("useMembership was called with no location selected");
   return membership;
+}
+
+/** The user's membership at `locationId`, or else at the selected location. */
+export function useMembershipAt(locationId: string | undefined): OwnMembership {
+  const selectedMembership = useMembership();
+  const { memberships } = useProfile();
+  return memberships.find((item) => item.locationId === locationId) ?? selectedMembership;
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { type QueryClient, useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import type { Profile, Schemas } from "@/lib/api/types";
 import { createRequiredContext } from "@/lib/create-required-context";
@@ -22,14 +22,19 @@ export function useProfileQuery() {
   });
 }
 
+/** Cancels a running request first, because its older response would overwrite `profile`. */
+async function storeProfile(queryClient: QueryClient, profile: Profile) {
+  await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
+  queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+}
+
 /** Call and await it after changing the user's memberships, locations or businesses. */
 export function useRefreshProfile() {
   const api = useApi();
   const queryClient = useQueryClient();
   return async () => {
     const profile = await api.get("/me");
-    await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
-    queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+    await storeProfile(queryClient, profile);
     return profile;
   };
 }
@@ -46,8 +51,7 @@ export function useUpdateProfile() {
     scope: { id: "profile" },
     mutationFn: (body: ProfileChanges) => api.patch("/me", { body }),
     async onMutate(changes) {
-      await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
-      queryClient.setQueryData(PROFILE_QUERY_KEY, { ...profile, ...changes });
+      await storeProfile(queryClient, { ...profile, ...changes });
       return { previousProfile: profile };
     },
     onError: (_error, _changes, context) =>
@@ -63,8 +67,7 @@ export function useSaveName() {
   return useMutation({
     mutationFn: (name: string) => api.patch("/me", { body: { name } }),
     async onSuccess(profile) {
-      await queryClient.cancelQueries({ queryKey: PROFILE_QUERY_KEY });
-      queryClient.setQueryData(PROFILE_QUERY_KEY, profile);
+      await storeProfile(queryClient, profile);
       // Members, tasks, comments and shifts all show the name.
       void queryClient.invalidateQueries();
     },

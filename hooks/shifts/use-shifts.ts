@@ -2,9 +2,8 @@ import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery, useQueryClient } from "@tanstack/react-query";
 
 import { useMembership } from "@/hooks/session/use-membership";
-import { useProfile } from "@/hooks/session/use-profile";
 import { useApi } from "@/hooks/session/use-session";
-import type { OwnMembership } from "@/lib/api/types";
+import { CURSOR_QUERY_OPTIONS, listPageItems } from "@/lib/api/pagination";
 import { createLocationFilter } from "@/lib/query/query-client";
 
 const ATTENDANCE_POLL_INTERVAL_MS = 15_000;
@@ -28,13 +27,6 @@ export function useInvalidateShifts() {
     });
 }
 
-/** The user's membership at a shift's location, which need not be the selected one. */
-export function useMembershipAt(locationId: string | undefined): OwnMembership {
-  const selectedMembership = useMembership();
-  const { memberships } = useProfile();
-  return memberships.find((item) => item.locationId === locationId) ?? selectedMembership;
-}
-
 export function useAttendance(day: string) {
   const api = useApi();
   const { locationId } = useMembership();
@@ -53,9 +45,8 @@ export function useReviewQueue() {
     queryKey: shiftKeys.reviewQueue(locationId),
     queryFn: ({ pageParam: cursor }) =>
       api.get("/shifts/review-queue", { params: { query: { locationId, cursor } } }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_QUERY_OPTIONS,
+    select: listPageItems,
   });
 }
 

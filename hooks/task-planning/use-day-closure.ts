@@ -1,9 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { useMembership } from "@/hooks/session/use-membership";
+import { useRefreshLocation } from "@/hooks/session/use-refresh-location";
 import { useApi } from "@/hooks/session/use-session";
-
-import { useRefreshLocation } from "./use-templates";
 
 export function useDayClosure(day: string) {
   const api = useApi();

@@ -1,24 +1,18 @@
-import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "@/hooks/session/use-membership";
+import { useRefreshLocation } from "@/hooks/session/use-refresh-location";
 import { useApi } from "@/hooks/session/use-session";
 import { taskKeys } from "@/hooks/tasks/keys";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { useRequestId } from "@/hooks/use-request-id";
-import { fetchAllPages } from "@/lib/api/fetch-all-pages";
-import { createLocationFilter, EDITOR_QUERY_OPTIONS } from "@/lib/query/query-client";
+import { fetchAllPages } from "@/lib/api/pagination";
+import { EDITOR_QUERY_OPTIONS } from "@/lib/query/query-client";
 import type { TaskFields } from "@/lib/task-planning/task-form";
 import type { TaskTemplate } from "@/lib/task-planning/types";
 
 export type TemplateStateChange = Partial<Pick<TaskTemplate, "active" | "archived">>;
-
-/** A template or a checklist also shows in tasks, food safety checks and members' details. */
-export function useRefreshLocation() {
-  const queryClient = useQueryClient();
-  const { locationId } = useMembership();
-  return () => void queryClient.invalidateQueries(createLocationFilter(locationId));
-}
 
 /** The templates that can still occur, or the archived ones, by title. */
 export function useTemplates({ archived }: { archived: boolean }) {

@@ -1,13 +1,13 @@
 /** Keeps the copies of a task in the lists and in its detail query consistent. */
-import type { InfiniteData, QueryClient } from "@tanstack/react-query";
+import type { QueryClient } from "@tanstack/react-query";
 
+import { mapPageItems, type Pages } from "@/lib/api/pagination";
 import type { Schemas } from "@/lib/api/types";
 import type { ServerTask, TaskDay } from "@/lib/tasks/types";
 
 import { taskKeys } from "./keys";
 
 type OverdueGroups = Schemas["OverdueGroupsResponse"];
-type OverduePages = InfiniteData<Schemas["Page_TaskResponse_"]>;
 
 /** A slow response can arrive after the result of a later write. */
 function pickNewer(received: ServerTask, cached: ServerTask | undefined): ServerTask {
@@ -46,10 +46,9 @@ export function storeTask(queryClient: QueryClient, received: ServerTask): Serve
     ...groups,
     items: groups.items.map((group) => ({ ...group, latestTask: replaceTask(group.latestTask) })),
   }));
-  updateList<OverduePages>(taskKeys.overdue(locationId, task.templateId), (data) => ({
-    ...data,
-    pages: data.pages.map((page) => ({ ...page, items: page.items.map(replaceTask) })),
-  }));
+  updateList<Pages<ServerTask>>(taskKeys.overdue(locationId, task.templateId), (data) =>
+    mapPageItems(data, replaceTask),
+  );
   return task;
 }
 

@@ -5,6 +5,7 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { useApi } from "@/hooks/session/use-session";
 import { useBusinessDay } from "@/hooks/use-now";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { CURSOR_QUERY_OPTIONS, listPageItems } from "@/lib/api/pagination";
 
 import { refreshOverdueGroups } from "./cache";
 import { taskKeys } from "./keys";
@@ -45,9 +46,8 @@ export function useMissedTasks(templateId: string) {
     queryKey: taskKeys.overdue(locationId, templateId),
     queryFn: ({ pageParam: cursor }) =>
       api.get("/tasks/overdue", { params: { query: { locationId, templateId, cursor } } }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items.map(applyQueuedChanges)),
+    ...CURSOR_QUERY_OPTIONS,
+    select: (data) => listPageItems(data).map(applyQueuedChanges),
   });
   useRefetchOnFocus(query);
   return query;

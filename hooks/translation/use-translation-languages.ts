@@ -1,7 +1,7 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
 import { useMembership } from "@/hooks/session/use-membership";
-import { useProfile, useRefreshProfile } from "@/hooks/session/use-profile";
+import { useProfile } from "@/hooks/session/use-profile";
 import { useApi } from "@/hooks/session/use-session";
 import type { Schemas } from "@/lib/api/types";
 import { LANGUAGE_NAMES, LANGUAGES } from "@/lib/i18n";
@@ -44,19 +44,5 @@ export function useEngineLanguages(enabled: boolean) {
     select: (page) => page.items,
     enabled,
     meta: { persistence: "never" },
-  });
-}
-
-export function useSaveLocationLanguages() {
-  const api = useApi();
-  const { locationId } = useMembership();
-  const refreshProfile = useRefreshProfile();
-  return useMutation({
-    mutationFn: (translateTo: string[]) =>
-      api.patch("/locations/{location_id}", {
-        params: { path: { location_id: locationId } },
-        body: { translateTo },
-      }),
-    onSuccess: refreshProfile,
   });
 }

@@ -17,7 +17,7 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { useCreateBusiness } from "@/hooks/auth/use-create-business";
 import { useDiscardGuard } from "@/hooks/forms/use-discard-guard";
 import { MAX_NAME_LENGTH } from "@/lib/api/limits";
-import { DEFAULT_LANGUAGE, describeError, isLanguage } from "@/lib/i18n";
+import { DEFAULT_LANGUAGE, isLanguage } from "@/lib/i18n";
 import { createRequiredTextSchema } from "@/lib/text-schema";
 
 const businessSchema = z.object({
@@ -42,7 +42,7 @@ export function CreateBusinessScreen() {
   });
   const { discardSheet } = useDiscardGuard(formState.isDirty);
   const submit = handleSubmit((values) =>
-    createBusiness.mutate(values, { onError: (error) => toast.error(describeError(error)) }),
+    createBusiness.mutate(values, { onError: toast.reportError }),
   );
 
   return (

@@ -20,7 +20,6 @@ import { useDiscardGuard } from "@/hooks/forms/use-discard-guard";
 import { useUpdateLocation } from "@/hooks/geofence/use-update-location";
 import { useMembership } from "@/hooks/session/use-membership";
 import { getGeofence } from "@/lib/geofence";
-import { describeError } from "@/lib/i18n";
 import {
   createLocationFormSchema,
   toLocationFormValues,
@@ -50,7 +49,7 @@ export function LocationSettingsScreen() {
         allowLeave();
         navigation.goBack();
       },
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     }),
   );
 

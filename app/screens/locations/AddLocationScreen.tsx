@@ -16,7 +16,6 @@ import { useDiscardGuard } from "@/hooks/forms/use-discard-guard";
 import { useCreateLocation } from "@/hooks/locations/use-locations";
 import { useMembership } from "@/hooks/session/use-membership";
 import { MAX_NAME_LENGTH } from "@/lib/api/limits";
-import { describeError } from "@/lib/i18n";
 import { createRequiredTextSchema } from "@/lib/text-schema";
 
 const locationSchema = z.object({
@@ -38,7 +37,7 @@ export function AddLocationScreen() {
   const { field: language } = useController({ control, name: "language" });
   const { discardSheet } = useDiscardGuard(formState.isDirty);
   const submit = handleSubmit((values) =>
-    createLocation.mutate(values, { onError: (error) => toast.error(describeError(error)) }),
+    createLocation.mutate(values, { onError: toast.reportError }),
   );
 
   return (

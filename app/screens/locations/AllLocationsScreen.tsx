@@ -13,7 +13,6 @@ import { useLocationsOverview } from "@/hooks/locations/use-locations";
 import { useEnterNewLocation } from "@/hooks/session/use-enter-new-location";
 import { useLocationSelection, useMembership } from "@/hooks/session/use-membership";
 import { useProfile } from "@/hooks/session/use-profile";
-import { describeError } from "@/lib/i18n";
 
 export function AllLocationsScreen() {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export function AllLocationsScreen() {
   function selectLocation(id: string) {
     // Another owner can have added the location since the profile was loaded.
     if (memberships.some((membership) => membership.locationId === id)) openLocation(id);
-    else enterNewLocation(id).catch((error) => toast.error(describeError(error)));
+    else enterNewLocation(id).catch(toast.reportError);
   }
 
   return (

@@ -1,14 +1,14 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { DetailHeader } from "@/components/navigation/DetailHeader";
 import { NotificationRow } from "@/components/notifications/NotificationRow";
 import { PushPermissionBanner } from "@/components/notifications/PushPermissionBanner";
+import { PagedList } from "@/components/query/PagedList";
 import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
-import { listContentStyle, Screen } from "@/components/ui/Screen";
+import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useToast } from "@/components/ui/ToastProvider";
 import {
@@ -18,9 +18,7 @@ import {
 } from "@/hooks/notifications/use-notifications";
 import { useOpenNotification } from "@/hooks/notifications/use-open-notification";
 import { useOriginFormatter } from "@/hooks/session/use-origin-formatter";
-import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
-import { describeError } from "@/lib/i18n";
 import { spacing } from "@/lib/theme";
 
 export function ActivityScreen() {
@@ -31,7 +29,6 @@ export function ActivityScreen() {
   const markRead = useMarkNotificationsRead();
   const openNotification = useOpenNotification();
   const formatOrigin = useOriginFormatter();
-  const refreshProps = usePullToRefresh(query.refetch);
   const hasUnread = unreadCount > 0 || query.data?.some(({ readAt }) => readAt === null);
   useRefetchOnFocus(query);
 
@@ -47,9 +44,7 @@ export function ActivityScreen() {
               <IconButton
                 icon="check-circle"
                 label={t("notifications.markAllRead")}
-                onPress={() =>
-                  markRead.mutate(null, { onError: (error) => toast.error(describeError(error)) })
-                }
+                onPress={() => markRead.mutate(null, { onError: toast.reportError })}
               />
             )
           }
@@ -66,13 +61,10 @@ export function ActivityScreen() {
               message={t("notifications.emptyMessage")}
             />
           ) : (
-            <FlashList
-              {...refreshProps}
+            <PagedList
+              query={query}
               data={items}
               keyExtractor={(item) => item.id}
-              contentContainerStyle={listContentStyle}
-              maintainVisibleContentPosition={{ disabled: true }}
-              onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
               renderItem={({ item }) => (
                 <NotificationRow
                   item={item}

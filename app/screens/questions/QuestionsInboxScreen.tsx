@@ -1,21 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { DetailHeader } from "@/components/navigation/DetailHeader";
+import { PagedList } from "@/components/query/PagedList";
 import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { InboxQuestionCard } from "@/components/questions/InboxQuestionCard";
 import { TranslationRequestRows } from "@/components/questions/TranslationRequestRows";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { listContentStyle, Screen } from "@/components/ui/Screen";
+import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useQuestions, useTranslationRequests } from "@/hooks/questions/use-questions";
 import { useTimeFormatter } from "@/hooks/questions/use-time-formatter";
 import { useMembership } from "@/hooks/session/use-membership";
-import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import { spacing } from "@/lib/theme";
 
@@ -27,9 +26,6 @@ export function QuestionsInboxScreen() {
   const [status, setStatus] = useState<"escalated" | "resolved">("escalated");
   const query = useQuestions(status);
   const requestsQuery = useTranslationRequests();
-  const refreshProps = usePullToRefresh(() =>
-    Promise.all([query.refetch(), requestsQuery.refetch()]),
-  );
   useRefetchOnFocus(query);
   useRefetchOnFocus(requestsQuery);
   const requests = (status === "escalated" && requestsQuery.data) || [];
@@ -60,14 +56,12 @@ export function QuestionsInboxScreen() {
               message={t(`questions.inbox.${status}.emptyMessage`)}
             />
           ) : (
-            <FlashList
-              {...refreshProps}
+            <PagedList
+              query={query}
+              onRefresh={() => Promise.all([query.refetch(), requestsQuery.refetch()])}
               key={status}
               data={questions}
               keyExtractor={(question) => question.id}
-              contentContainerStyle={listContentStyle}
-              maintainVisibleContentPosition={{ disabled: true }}
-              onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
               renderItem={({ item }) => (
                 <InboxQuestionCard
                   question={item}
@@ -76,7 +70,7 @@ export function QuestionsInboxScreen() {
                   onPress={() => navigation.navigate("Question", { questionId: item.id })}
                 />
               )}
-              ListFooterComponent={
+              footer={
                 <TranslationRequestRows
                   requests={requests}
                   onPress={({ procedureId, language }) =>

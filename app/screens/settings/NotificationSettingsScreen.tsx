@@ -11,7 +11,6 @@ import { Text } from "@/components/ui/Text";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useProfile, useUpdateProfile } from "@/hooks/session/use-profile";
 import type { Schemas } from "@/lib/api/types";
-import { describeError } from "@/lib/i18n";
 
 type NotificationKind = Schemas["NotificationKind"];
 
@@ -37,7 +36,7 @@ export function NotificationSettingsScreen() {
     const otherKinds = mutedNotificationKinds.filter((mutedKind) => mutedKind !== kind);
     updateProfile.mutate(
       { mutedNotificationKinds: isOn ? otherKinds : [...otherKinds, kind] },
-      { onError: (error) => toast.error(describeError(error)) },
+      { onError: toast.reportError },
     );
   }
 

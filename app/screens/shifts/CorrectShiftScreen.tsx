@@ -7,8 +7,9 @@ import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { ShiftForm } from "@/components/shifts/ShiftForm";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { useMembershipAt } from "@/hooks/session/use-membership";
 import { useCorrectShift } from "@/hooks/shifts/use-shift-changes";
-import { useMembershipAt, useShift } from "@/hooks/shifts/use-shifts";
+import { useShift } from "@/hooks/shifts/use-shifts";
 import { toTimeFields } from "@/lib/shifts/shift-times";
 import type { Shift } from "@/lib/shifts/types";
 

@@ -1,21 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { DetailHeader } from "@/components/navigation/DetailHeader";
+import { PagedList } from "@/components/query/PagedList";
 import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { ApproveSheet } from "@/components/shifts/ApproveSheet";
 import { ReviewCard } from "@/components/shifts/ReviewCard";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { listContentStyle, Screen } from "@/components/ui/Screen";
+import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useReviewQueue } from "@/hooks/shifts/use-shifts";
 import { useNow } from "@/hooks/use-now";
-import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
 import type { Shift } from "@/lib/shifts/types";
 import { spacing } from "@/lib/theme";
@@ -26,7 +25,6 @@ export function ShiftReviewScreen() {
   const { id: membershipId, isOwner, location } = useMembership();
   const now = useNow();
   const query = useReviewQueue();
-  const refreshProps = usePullToRefresh(query.refetch);
   const [approvalShiftId, setApprovalShiftId] = useState<string | null>(null);
   const shiftToApprove = query.data?.find(({ id }) => id === approvalShiftId) ?? null;
   useRefetchOnFocus(query);
@@ -62,14 +60,11 @@ export function ShiftReviewScreen() {
               message={t("shifts.review.emptyMessage")}
             />
           ) : (
-            <FlashList
-              {...refreshProps}
+            <PagedList
+              query={query}
               data={shifts}
               keyExtractor={(shift) => shift.id}
               renderItem={renderCard}
-              contentContainerStyle={listContentStyle}
-              maintainVisibleContentPosition={{ disabled: true }}
-              onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
               ListHeaderComponent={<Text tone="secondary">{t("shifts.review.explanation")}</Text>}
             />
           )

@@ -9,7 +9,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useIsWithoutTasks } from "@/hooks/task-planning/use-templates";
-import { useBusinessDay } from "@/hooks/use-now";
+import { useSelectedDay } from "@/hooks/use-selected-day";
 import { spacing } from "@/lib/theme";
 
 import { DayPane } from "./DayPane";
@@ -20,12 +20,9 @@ const PANES = ["day", "templates"] as const;
 export function TasksScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useBusinessDay();
+  const { day, today, selectDay } = useSelectedDay();
   const isWithoutTasks = useIsWithoutTasks();
   const [pane, setPane] = useState<(typeof PANES)[number]>("day");
-  // Null follows the business day when it rolls over.
-  const [chosenDay, setChosenDay] = useState<string | null>(null);
-  const day = chosenDay ?? today;
   const title = t("navigation.tabs.Tasks");
 
   const preset = pane === "day" && day > today ? { startDate: day } : undefined;
@@ -64,11 +61,7 @@ export function TasksScreen() {
         />
       </View>
       {pane === "day" ? (
-        <DayPane
-          day={day}
-          onDayChange={(value) => setChosenDay(value === today ? null : value)}
-          addAction={addAction}
-        />
+        <DayPane day={day} onDayChange={selectDay} addAction={addAction} />
       ) : (
         <TemplatesPane addAction={addAction} />
       )}

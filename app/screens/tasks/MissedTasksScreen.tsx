@@ -1,22 +1,22 @@
 import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { DetailHeader } from "@/components/navigation/DetailHeader";
+import { PagedList } from "@/components/query/PagedList";
 import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { OverdueEmptyState } from "@/components/tasks/OverdueEmptyState";
 import { TaskCard } from "@/components/tasks/TaskCard";
 import { Button } from "@/components/ui/Button";
 import { ReasonSheet } from "@/components/ui/ReasonSheet";
-import { listContentStyle, Screen } from "@/components/ui/Screen";
+import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useMissedTasks } from "@/hooks/tasks/use-overdue-tasks";
 import { useTaskCardProps } from "@/hooks/tasks/use-task-card-props";
 import { useSkipMissedTasks } from "@/hooks/tasks/use-task-supervision";
-import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { spacing } from "@/lib/theme";
 
 type MissedTasksScreenProps = StaticScreenProps<{ templateId: string; title: string }>;
@@ -30,7 +30,6 @@ export function MissedTasksScreen({ route }: MissedTasksScreenProps) {
   const query = useMissedTasks(templateId);
   const skipAll = useSkipMissedTasks(templateId);
   const getCardProps = useTaskCardProps();
-  const refreshProps = usePullToRefresh(query.refetch);
   const [isSkipVisible, setSkipVisible] = useState(false);
 
   return (
@@ -50,16 +49,20 @@ export function MissedTasksScreen({ route }: MissedTasksScreenProps) {
       }
     >
       <QueryBoundary query={query} skeleton={<Skeleton padded shape="cards" />}>
-        {(tasks) => (
-          <FlatList
-            {...refreshProps}
-            data={tasks}
-            contentContainerStyle={[listContentStyle, styles.list]}
-            ListEmptyComponent={OverdueEmptyState}
-            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-            renderItem={({ item }) => <TaskCard {...getCardProps(item)} schedule="day" />}
-          />
-        )}
+        {(tasks) =>
+          tasks.length === 0 ? (
+            <OverdueEmptyState />
+          ) : (
+            <PagedList
+              query={query}
+              data={tasks}
+              keyExtractor={(task) => task.id}
+              renderItem={({ item }) => (
+                <TaskCard {...getCardProps(item)} schedule="day" style={styles.card} />
+              )}
+            />
+          )
+        }
       </QueryBoundary>
       <ReasonSheet
         visible={isSkipVisible}
@@ -77,4 +80,4 @@ export function MissedTasksScreen({ route }: MissedTasksScreenProps) {
   );
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 1, gap: spacing.sm } });
+const styles = StyleSheet.create({ card: { marginBottom: spacing.sm } });

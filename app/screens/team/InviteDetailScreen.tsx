@@ -13,7 +13,6 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useInvites } from "@/hooks/team/use-invites";
 import { useNow } from "@/hooks/use-now";
-import { describeError } from "@/lib/i18n";
 import { buildJoinLink, formatInviteCode, getInviteState } from "@/lib/team/invites";
 
 export function InviteDetailScreen({ route }: StaticScreenProps<{ inviteId: string }>) {
@@ -31,7 +30,7 @@ export function InviteDetailScreen({ route }: StaticScreenProps<{ inviteId: stri
       code: formatInviteCode(code),
       link: buildJoinLink(code),
     });
-    Share.share({ message }).catch((error) => toast.error(describeError(error)));
+    Share.share({ message }).catch(toast.reportError);
   }
 
   return (

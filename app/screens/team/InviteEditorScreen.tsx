@@ -20,7 +20,6 @@ import { usePlanUsage } from "@/hooks/plans/use-plan";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useCreateInvite } from "@/hooks/team/use-invites";
 import { createEmailSchema } from "@/lib/email-schema";
-import { describeError } from "@/lib/i18n";
 import { ROLES } from "@/lib/team/members";
 import { roleTagsSchema } from "@/lib/team/role-tags";
 
@@ -61,7 +60,7 @@ export function InviteEditorScreen() {
           allowLeave();
           navigation.dispatch(StackActions.replace("InviteDetail", { inviteId: id }));
         },
-        onError: (error) => toast.error(describeError(error)),
+        onError: toast.reportError,
       },
     ),
   );

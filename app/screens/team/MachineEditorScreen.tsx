@@ -1,11 +1,8 @@
 import type { StaticScreenProps } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { DetailHeader } from "@/components/navigation/DetailHeader";
-import { QueryBoundary } from "@/components/query/QueryBoundary";
+import { QueryScreen } from "@/components/query/QueryScreen";
 import { MachineForm } from "@/components/team/MachineForm";
-import { Screen } from "@/components/ui/Screen";
-import { Skeleton } from "@/components/ui/Skeleton";
 import { useMember } from "@/hooks/team/use-members";
 import type { MachineKind } from "@/lib/team/members";
 
@@ -21,14 +18,9 @@ export function MachineEditorScreen({ route: { params } }: StaticScreenProps<Mac
 
 function SavedMachineEditor({ memberId }: { memberId: string }) {
   const { t } = useTranslation();
-  const query = useMember(memberId);
-  const member = query.data;
-  if (member && member.kind !== "person") return <MachineForm kind={member.kind} member={member} />;
   return (
-    <Screen header={<DetailHeader title={t("common.edit")} />}>
-      <QueryBoundary query={query} skeleton={<Skeleton shape="detail" />}>
-        {() => null}
-      </QueryBoundary>
-    </Screen>
+    <QueryScreen title={t("common.edit")} query={useMember(memberId)}>
+      {(member) => member.kind !== "person" && <MachineForm kind={member.kind} member={member} />}
+    </QueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { fetchAllPages } from "@/lib/api/fetch-all-pages";
+import { fetchAllPages } from "@/lib/api/pagination";
 
 test("every page is fetched, following each cursor", async () => {
   const items = await fetchAllPages(async ({ cursor }) =>
