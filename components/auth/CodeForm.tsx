@@ -97,5 +97,10 @@ const styles = StyleSheet.create({
     letterSpacing: spacing.sm,
     textAlign: "center",
   },
-  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+    marginHorizontal: -spacing.lg,
+  },
 });

@@ -27,7 +27,7 @@ export function NewItemField({ form }: { form: ChecklistFormApi }) {
       error={fieldState.error?.message}
       trailing={
         <IconButton
-          variant="accent"
+          variant="plain"
           icon="plus"
           label={t("checklists.editor.addItem")}
           disabled={value.trim() === ""}

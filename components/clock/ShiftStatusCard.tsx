@@ -58,7 +58,7 @@ export function OnShiftCard({
 }: CardProps & { shift: ShiftTimes; otherLocationName?: string }) {
   const { t, i18n } = useTranslation();
   return (
-    <Card tone="success" rings>
+    <Card tone="success" rings contentStyle={styles.texts}>
       <View style={styles.row}>
         <View accessible style={styles.timer}>
           <Text variant="overline" tone="success">

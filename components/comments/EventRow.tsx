@@ -55,7 +55,7 @@ export const EventRow = memo(function EventRow({ event, context }: EventRowProps
       </View>
       <View style={styles.content}>
         <Text variant="caption" tone={tone}>
-          {parts.join(" · ")}
+          {parts.join("\u00A0·\u00A0")}
         </Text>
         <PhotoGrid compact photos={photoPath ? [photoPath] : []} onOpen={context.openPhotos} />
       </View>

@@ -36,13 +36,13 @@ export function CheckCard({ check, timeZone, onPress }: CheckCardProps) {
     const { day, time } = toWallClock(instant, timeZone);
     const isSameDay = day === toWallClock(check.dueAt, timeZone).day;
     const timeText = isSameDay ? time : formatDateTime(instant, timeZone, i18n.language);
-    return name ? ` · ${formatShortName(name)}, ${timeText}` : ` · ${timeText}`;
+    return name ? ` · ${formatShortName(name)}, ${timeText}` : `\u00A0·\u00A0${timeText}`;
   }
 
   return (
     <Card
       padding="compact"
-      statusBar={OUTCOMES[outcome].tone}
+      statusBar={outcome === "due" ? "brand" : OUTCOMES[outcome].tone}
       onPress={onPress}
       contentStyle={styles.content}
     >

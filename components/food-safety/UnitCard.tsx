@@ -59,15 +59,17 @@ export function UnitCard({ unit, readings, now, location, onOpen, onLog }: UnitC
         onPress={() => onOpen()}
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && styles.pressed]}
       />
-      <View style={[styles.row, styles.passive]}>
-        <View style={styles.fill}>
-          <Text variant="rowTitle">{unit.name}</Text>
-          <Text variant="metadata" tone="secondary">
-            {formatLimits(unit, i18n.language)}
-            {origin}
+      <View style={styles.passive}>
+        <View style={styles.row}>
+          <Text variant="rowTitle" style={styles.fill}>
+            {unit.name}
           </Text>
+          {latest && <ReadingBadge reading={latest} />}
         </View>
-        {latest && <ReadingBadge reading={latest} />}
+        <Text variant="metadata" tone="secondary">
+          {formatLimits(unit, i18n.language)}
+          {origin}
+        </Text>
       </View>
       <View style={[styles.row, styles.passThrough]}>
         <View style={[styles.figures, styles.passive]}>

@@ -26,11 +26,15 @@ export function UnsentChangeCard(props: UnsentChangeCardProps) {
   const isRejected = entry.status === "rejected";
   return (
     <Card statusBar={isRejected ? "danger" : "warning"} contentStyle={styles.content}>
-      <Text variant="rowTitle">{title}</Text>
+      <View style={styles.heading}>
+        <Text variant="rowTitle" style={styles.title}>
+          {title}
+        </Text>
+        <Text variant="metadata" tone="secondary">
+          {origin}
+        </Text>
+      </View>
       {subtitle ? <Text selectable>{subtitle}</Text> : null}
-      <Text variant="metadata" tone="secondary">
-        {origin}
-      </Text>
       {isRejected ? (
         <IconText icon="alert-circle" tone="danger">
           {describeError(entry.rejection)}
@@ -42,7 +46,7 @@ export function UnsentChangeCard(props: UnsentChangeCardProps) {
       )}
       <View style={styles.actions}>
         {isRejected && (
-          <Button size="small" icon="refresh-cw" label={t("common.retry")} onPress={onRetry} />
+          <Button size="small" label={t("common.retry")} onPress={onRetry} style={styles.button} />
         )}
         <Button
           size="small"
@@ -50,6 +54,7 @@ export function UnsentChangeCard(props: UnsentChangeCardProps) {
           label={t("common.discard")}
           disabled={isSending}
           onPress={onDiscard}
+          style={styles.button}
         />
       </View>
     </Card>
@@ -58,5 +63,8 @@ export function UnsentChangeCard(props: UnsentChangeCardProps) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.xs },
+  heading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginTop: spacing.sm },
 });

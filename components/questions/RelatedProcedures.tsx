@@ -18,7 +18,13 @@ export function RelatedProcedures({ procedures, onOpen }: RelatedProceduresProps
       <SectionHeader title={t("questions.escalated.related")} />
       <RowGroup>
         {procedures.map(({ id, title }) => (
-          <ListRow key={id} icon="book" title={title} onPress={() => onOpen(id)} />
+          <ListRow
+            key={id}
+            icon="book-open"
+            iconTone="accent"
+            title={title}
+            onPress={() => onOpen(id)}
+          />
         ))}
       </RowGroup>
     </>

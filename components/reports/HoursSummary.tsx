@@ -4,7 +4,7 @@ import { Banner } from "@/components/ui/Banner";
 import { IconText } from "@/components/ui/IconText";
 import { StatCard } from "@/components/ui/StatCard";
 import type { Schemas } from "@/lib/api/types";
-import { formatDuration } from "@/lib/format";
+import { formatCompactDuration, formatDuration } from "@/lib/format";
 
 export function HoursSummary({ totals }: { totals: Schemas["HoursReportTotals"] }) {
   const { t, i18n } = useTranslation();
@@ -15,7 +15,7 @@ export function HoursSummary({ totals }: { totals: Schemas["HoursReportTotals"] 
         stats={[
           {
             label: t("reports.hours.counted"),
-            value: formatDuration(countedSeconds, i18n.language),
+            value: formatCompactDuration(countedSeconds, i18n.language),
           },
           { label: t("reports.hours.shifts"), value: totals.countedShiftCount },
         ]}

@@ -34,7 +34,7 @@ export function MemberHoursChart({ members, onOpen }: MemberHoursChartProps) {
           onPress={() => onOpen(member)}
           style={({ pressed }) => [styles.row, pressed && styles.pressed]}
         >
-          <Avatar name={member.displayName} />
+          <Avatar name={member.displayName} size="small" />
           <View style={styles.body}>
             <View style={styles.line}>
               <Text variant="rowTitle" style={styles.name}>
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.sm,
   },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
   track: {
     flexDirection: "row",
     height: spacing.sm,

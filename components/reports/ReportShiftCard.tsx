@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ShiftBadge } from "@/components/shifts/ShiftBadge";
 import { Card } from "@/components/ui/Card";
+import { IconText } from "@/components/ui/IconText";
 import { Text } from "@/components/ui/Text";
 import type { Schemas } from "@/lib/api/types";
 import { formatCompactDuration, formatDay } from "@/lib/format";
@@ -38,8 +39,8 @@ export function ReportShiftCard({ shift, showsLocation, onPress }: ReportShiftCa
         <Text variant="rowTitle">{formatDay(shift.businessDay, i18n.language)}</Text>
         <Text variant="metadata" tone="secondary" tabular>
           {formatTimeRange(shift, timezone)}
-          {showsLocation && ` · ${shift.locationName}`}
         </Text>
+        {showsLocation && <IconText icon="map-pin">{shift.locationName}</IconText>}
         {marks.length > 0 && (
           <View style={styles.marks}>
             {marks.map((mark) => (

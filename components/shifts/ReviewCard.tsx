@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { IconText } from "@/components/ui/IconText";
 import { ListRow } from "@/components/ui/ListRow";
+import { Text } from "@/components/ui/Text";
 import { formatCompactDuration, formatDay } from "@/lib/format";
 import { formatTimeRange, getWorkedSeconds, hasAutomaticFinish } from "@/lib/shifts/hours";
 import type { Shift } from "@/lib/shifts/types";
@@ -33,12 +34,16 @@ export function ReviewCard({ shift, now, timeZone, canApprove, ...handlers }: Re
       <ListRow
         leading={<Avatar name={shift.memberName} size="small" />}
         title={shift.memberName}
-        subtitle={`${formatDay(shift.businessDay, i18n.language)} · ${formatTimeRange(shift, timeZone)}`}
-        value={formatCompactDuration(getWorkedSeconds(shift, now), i18n.language)}
-        emphasizeValue
+        subtitle={formatDay(shift.businessDay, i18n.language)}
         onPress={handlers.onOpen}
       />
       <View style={styles.body}>
+        <View style={[styles.row, styles.times]}>
+          <Text tabular>{formatTimeRange(shift, timeZone)}</Text>
+          <Text variant="rowTitle" tabular>
+            {formatCompactDuration(getWorkedSeconds(shift, now), i18n.language)}
+          </Text>
+        </View>
         <View style={styles.row}>
           {shift.voided && <ShiftBadge label="voided" />}
           {shift.flags.map((flag) => (
@@ -75,5 +80,6 @@ export function ReviewCard({ shift, now, timeZone, canApprove, ...handlers }: Re
 const styles = StyleSheet.create({
   body: { gap: spacing.md, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  times: { justifyContent: "space-between" },
   button: { flexGrow: 1, flexBasis: 120 },
 });

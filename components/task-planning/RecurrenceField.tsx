@@ -91,17 +91,18 @@ function MonthDayRow({ value, onChange }: RecurrenceProps) {
       {(value.monthDay ?? 1) > SHORTEST_MONTH_LENGTH && (
         <IconText icon="info">{t("taskPlanning.repeat.shortMonthHint")}</IconText>
       )}
-      <Sheet visible={isOpen} onClose={() => setOpen(false)} title={title}>
+      <Sheet padded={false} visible={isOpen} onClose={() => setOpen(false)} title={title}>
         <View role="radiogroup" aria-label={title} style={styles.monthDays}>
           {MONTH_DAYS.map((monthDay) => (
-            <Chip
-              key={monthDay}
-              round
-              role="radio"
-              label={String(monthDay)}
-              selected={monthDay === value.monthDay}
-              onPress={() => selectMonthDay(monthDay)}
-            />
+            <View key={monthDay} style={styles.monthDay}>
+              <Chip
+                round
+                role="radio"
+                label={String(monthDay)}
+                selected={monthDay === value.monthDay}
+                onPress={() => selectMonthDay(monthDay)}
+              />
+            </View>
           ))}
         </View>
       </Sheet>
@@ -117,5 +118,7 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     minWidth: "100%",
   },
-  monthDays: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs + 2 },
+  monthDays: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
+  // Seven columns, as in a calendar.
+  monthDay: { width: "14.28%", alignItems: "center" },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
 
 import { Banner } from "@/components/ui/Banner";
 import { useQueueEntries } from "@/hooks/offline-queue/use-offline-queue";
@@ -7,6 +8,7 @@ import { describeError } from "@/lib/i18n";
 
 /** The work on a task that the server refused, with the reason. A tap leads to Retry and Discard. */
 export function RejectedChanges({ taskId }: { taskId: string }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   return useQueueEntries(taskWrite, taskId).map(
     (entry) =>
@@ -14,7 +16,7 @@ export function RejectedChanges({ taskId }: { taskId: string }) {
         <Banner
           key={entry.id}
           tone="danger"
-          title={taskWrite.describe(entry.payload).title}
+          title={t("tasks.queue.rejected", { change: taskWrite.describe(entry.payload).title })}
           message={describeError(entry.rejection)}
           onPress={() => navigation.navigate("UnsentChanges")}
         />

@@ -46,7 +46,7 @@ export function TaskDetail({ task: originalTask, onRefresh }: TaskDetailProps) {
     photoSlotRef,
   } = useTaskCompletion(task);
   const editable = canWorkOn(task, useBusinessDay());
-  const day = formatDay(task.businessDay, i18n.language, "long");
+  const day = formatDay(task.businessDay, i18n.language, "short");
   const blockedText = editable ? missingText : t("tasks.detail.notStarted", { day });
   const sectionProps = { task, viewer, editable, highlightMissing };
 
@@ -63,7 +63,7 @@ export function TaskDetail({ task: originalTask, onRefresh }: TaskDetailProps) {
       header={
         <DetailHeader
           title={t("tasks.detail.title")}
-          subtitle={day}
+          subtitle={formatDay(task.businessDay, i18n.language, "long")}
           right={isManager && <TaskMenu task={task} />}
         />
       }

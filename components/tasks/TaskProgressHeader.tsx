@@ -39,6 +39,6 @@ export function TaskProgressHeader({ title, tasks }: TaskProgressHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  bar: { width: 72 },
+  progress: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  bar: { width: 48 },
 });

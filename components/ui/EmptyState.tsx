@@ -62,7 +62,7 @@ export function EmptyState({
           </Text>
         ) : null}
       </View>
-      {action && <Button {...action} />}
+      {action && <Button {...action} style={styles.action} />}
       {children}
     </View>
   );
@@ -78,5 +78,6 @@ const styles = StyleSheet.create({
   fill: { flexGrow: 1, paddingBottom: spacing.xxl },
   center: { alignItems: "center", justifyContent: "center" },
   disc: { borderRadius: radius.full },
+  action: { marginTop: spacing.xs },
   texts: { gap: spacing.xs, maxWidth: 330 },
 });

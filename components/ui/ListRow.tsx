@@ -20,7 +20,7 @@ export type ListRowProps = {
   iconTone?: IconTileTone;
   leading?: ReactNode;
   value?: string;
-  /** Shows `value` as a figure: bold, with tabular numerals. */
+  /** Shows `value` as a figure: bold, with tabular numerals, and always at the right edge. */
   emphasizeValue?: boolean;
   count?: number;
   countTone?: Tone;
@@ -91,13 +91,18 @@ export function ListRow(props: ListRowProps) {
             </Text>
           ) : null}
         </View>
-        {value || props.trailing ? (
-          <View style={styles.details}>
-            {props.trailing}
-            {value ? <RowValue value={value} emphasized={props.emphasizeValue} /> : null}
-          </View>
+        {props.trailing}
+        {value && !props.emphasizeValue ? (
+          <Text variant="label" weight="regular" tone="secondary" style={styles.value}>
+            {value}
+          </Text>
         ) : null}
       </View>
+      {value && props.emphasizeValue ? (
+        <Text variant="rowTitle" tabular>
+          {value}
+        </Text>
+      ) : null}
       <CountBadge count={props.count ?? 0} tone={props.countTone ?? "warning"} />
       {toggle && <Switch value={toggle.value} />}
       {props.selected && <Icon name="check" tone="accent" />}
@@ -133,18 +138,6 @@ export function ListRow(props: ListRowProps) {
   );
 }
 
-function RowValue({ value, emphasized }: { value: string; emphasized?: boolean }) {
-  return emphasized ? (
-    <Text variant="rowTitle" tabular style={styles.value}>
-      {value}
-    </Text>
-  ) : (
-    <Text variant="label" weight="regular" tone="secondary" style={styles.value}>
-      {value}
-    </Text>
-  );
-}
-
 const styles = StyleSheet.create({
   container: { flexDirection: "row", alignItems: "center" },
   row: {
@@ -156,18 +149,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm + 1,
   },
-  // When both do not fit, the details wrap under the title instead of squeezing it.
+  // When both do not fit, the value or badge wraps under the title instead of squeezing it.
   texts: {
     flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     columnGap: spacing.sm,
     rowGap: 2,
   },
-  titles: { flexShrink: 1 },
-  details: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  titles: { flexGrow: 1, flexShrink: 1 },
   value: { flexShrink: 1 },
   action: { paddingRight: spacing.sm },
   pressed: { backgroundColor: colors.pressed },

@@ -6,6 +6,7 @@ import { useSheetDismissal } from "@/hooks/use-sheet-dismissal";
 import { matchesQuery } from "@/lib/text";
 import { spacing } from "@/lib/theme";
 
+import { Divider } from "./Divider";
 import { ListRow, type ListRowProps } from "./ListRow";
 import { SearchField } from "./SearchField";
 import { Sheet, type SheetProps } from "./Sheet";
@@ -86,12 +87,15 @@ export function OptionSheet<Value extends string | number | null>({
         )}
       />
       {action && (
-        <ListRow
-          title={action.label}
-          icon={action.icon ?? "plus"}
-          iconTone="accent"
-          onPress={() => closeAndRun(action.onPress)}
-        />
+        <>
+          <Divider />
+          <ListRow
+            title={action.label}
+            icon={action.icon ?? "plus"}
+            iconTone="accent"
+            onPress={() => closeAndRun(action.onPress)}
+          />
+        </>
       )}
     </Sheet>
   );

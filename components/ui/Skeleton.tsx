@@ -16,8 +16,11 @@ import { RowGroup } from "./RowGroup";
 const PULSE_DURATION_MS = 900;
 
 type SkeletonProps = {
-  /** "list" is a group of rows, "cards" is separate cards, "detail" is a title and a status card above rows. */
-  shape?: "list" | "cards" | "detail";
+  /**
+   * "list" is a group of rows, "cards" is separate cards, "detail" is a status card above rows, and
+   * "thread" is rows without a card.
+   */
+  shape?: "list" | "cards" | "detail" | "thread";
   count?: number;
   /** Adds the screen gutter, inside a `Screen` that has none. */
   padded?: boolean;
@@ -30,6 +33,7 @@ export function Skeleton({ shape = "list", count = 4, padded = false }: Skeleton
   useEffect(() => {
     pulseOpacity.set(withRepeat(withTiming(0.6, { duration: PULSE_DURATION_MS }), -1, true));
   }, [pulseOpacity]);
+  const RowContainer = shape === "thread" ? View : RowGroup;
   const indexes = Array.from({ length: count }, (_, index) => index);
 
   return (
@@ -39,12 +43,7 @@ export function Skeleton({ shape = "list", count = 4, padded = false }: Skeleton
       aria-label={t("common.loading")}
       style={[styles.container, padded && styles.padded, pulseStyle]}
     >
-      {shape === "detail" && (
-        <>
-          <View style={styles.title} />
-          <View style={styles.panel} />
-        </>
-      )}
+      {shape === "detail" && <View style={styles.panel} />}
       {shape === "cards" ? (
         indexes.map((index) => (
           <Card key={index}>
@@ -52,7 +51,7 @@ export function Skeleton({ shape = "list", count = 4, padded = false }: Skeleton
           </Card>
         ))
       ) : (
-        <RowGroup>
+        <RowContainer>
           {indexes.map((index) => (
             <View key={index} style={styles.row}>
               <View style={styles.avatar} />
@@ -61,7 +60,7 @@ export function Skeleton({ shape = "list", count = 4, padded = false }: Skeleton
               </View>
             </View>
           ))}
-        </RowGroup>
+        </RowContainer>
       )}
     </Animated.View>
   );
@@ -80,7 +79,6 @@ function TextLines({ index }: { index: number }) {
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
   padded: { paddingHorizontal: spacing.gutter },
-  title: { width: "65%", height: 28, borderRadius: radius.tile, backgroundColor: colors.track },
   panel: { height: 96, borderRadius: radius.panel, backgroundColor: colors.track },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
   avatar: {

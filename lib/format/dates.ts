@@ -14,7 +14,7 @@ const DAY_PATTERNS = {
   long: { en: "cccc, d MMM", lt: "cccc, MMMM d 'd.'" },
   medium: { en: "ccc, d MMM", lt: "cccccc, MMMM d 'd.'" },
   short: { en: "d MMM", lt: "MMMM d 'd.'" },
-  year: { en: "d MMM yyyy", lt: "yyyy 'm.' MMMM d 'd.'" },
+  year: { en: "d MMM yyyy", lt: "yyyy-MM-dd" },
   month: { en: "LLLL yyyy", lt: "yyyy 'm.' LLLL" },
   weekday: { en: "cccc", lt: "cccc" },
   weekdayShort: { en: "cccccc", lt: "cccccc" },
@@ -64,10 +64,14 @@ export function formatRelativeDay(
   return formatDay(day, language, day.slice(0, 4) === today.slice(0, 4) ? style : "year");
 }
 
+/** Names a shared month once: "4–10 Jan", "sausio 4–10 d.". */
 export function formatDayRange(firstDay: string, lastDay: string, language: string): string {
   const style = firstDay.slice(0, 4) === lastDay.slice(0, 4) ? "short" : "year";
   const lastText = formatDay(lastDay, language, style);
-  return firstDay === lastDay ? lastText : `${formatDay(firstDay, language, style)} – ${lastText}`;
+  if (firstDay === lastDay) return lastText;
+  return firstDay.slice(0, 7) === lastDay.slice(0, 7)
+    ? lastText.replace(/\d+/, (dayNumber) => `${Number(firstDay.slice(8))}–${dayNumber}`)
+    : `${formatDay(firstDay, language, style)} – ${lastText}`;
 }
 
 /** 24-hour time, "08:52", in both languages. */

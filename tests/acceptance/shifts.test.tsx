@@ -132,7 +132,7 @@ test("a manager cannot approve a change to their own shift", async () => {
   await fillField("Reason", "Opened up early");
   await press("Save shift");
 
-  expect(await screen.findByText("Waiting for review")).toBeVisible();
+  expect(await screen.findByText("Awaiting review")).toBeVisible();
   expect(screen.queryByRole("button", { name: "Approve" })).toBeNull();
 });
 
@@ -144,5 +144,5 @@ test("My hours totals unreviewed hours separately", async () => {
 
   await press("Previous week");
 
-  expect(await screen.findByText("Plus 16 h waiting for review")).toBeVisible();
+  expect(await screen.findByText("Plus 16 h awaiting review")).toBeVisible();
 });

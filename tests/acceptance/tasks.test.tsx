@@ -253,7 +253,7 @@ test("a manager skips all the missed days of a task", async () => {
   await fillField("Reason", "Checked on paper");
   await press("Skip");
 
-  await screen.findByText("Earlier overdue");
+  await screen.findByText("Earlier tasks");
   await waitFor(() => expect(screen.queryByText("Missed 2 times")).toBeNull());
   expect(screen.getByText("Sanitize the counters")).toBeVisible();
 });

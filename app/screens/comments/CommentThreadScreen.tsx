@@ -96,11 +96,7 @@ export function CommentThreadScreen({ route }: Props) {
         )}
         <QueryBoundary
           query={{ data, error, isFetching, isPaused, refetch }}
-          skeleton={
-            <View style={styles.notice}>
-              <Skeleton />
-            </View>
-          }
+          skeleton={<Skeleton shape="thread" />}
         >
           {(thread) => (
             <ThreadTimeline

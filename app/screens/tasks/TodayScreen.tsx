@@ -26,15 +26,23 @@ import { createLocationFilter } from "@/lib/query/query-client";
 import { getProgress } from "@/lib/tasks/rules";
 import { spacing } from "@/lib/theme";
 
-/** On a narrower screen a full weekday name wraps the title. */
-const LONG_DATE_MIN_WIDTH = 360;
+const TITLE_CHARACTER_WIDTH = 12;
+/** The gutters and the Activity button. */
+const RESERVED_HEADER_WIDTH = 88;
+
+/** Abbreviates the weekday where its full name would wrap the title. */
+function formatTitle(day: string, language: string, windowWidth: number): string {
+  const longText = formatDay(day, language, "long");
+  const fits = longText.length * TITLE_CHARACTER_WIDTH <= windowWidth - RESERVED_HEADER_WIDTH;
+  return fits ? longText : formatDay(day, language, "medium");
+}
 
 export function TodayScreen() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { locationId, isManager } = useMembership();
-  const isNarrow = useWindowDimensions().width < LONG_DATE_MIN_WIDTH;
+  const { width } = useWindowDimensions();
   const today = useBusinessDay();
   const dayQuery = useDayTasks(today);
   const earlierCount = useOverdueGroups().data?.taskCount ?? 0;
@@ -88,9 +96,7 @@ export function TodayScreen() {
   return (
     <Screen
       padded={false}
-      header={
-        <LocationHeader title={formatDay(today, i18n.language, isNarrow ? "medium" : "long")} />
-      }
+      header={<LocationHeader title={formatTitle(today, i18n.language, width)} />}
     >
       <TaskSectionList
         tasks={ownTasks}

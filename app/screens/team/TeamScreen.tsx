@@ -7,7 +7,7 @@ import { LocationHeader } from "@/components/navigation/LocationHeader";
 import { AttendanceView } from "@/components/shifts/AttendanceView";
 import { AddMemberSheet } from "@/components/team/AddMemberSheet";
 import { MembersView } from "@/components/team/MembersView";
-import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useTeam } from "@/hooks/team/use-team";
@@ -38,7 +38,20 @@ export function TeamScreen({ route }: StaticScreenProps<{ view?: TeamView } | un
       onRefresh={team.refetch}
       header={
         <>
-          <LocationHeader title={t("team.title")} />
+          <LocationHeader
+            title={t("team.title")}
+            actions={
+              showsMembers &&
+              !team.isEmpty && (
+                <IconButton
+                  icon="plus"
+                  variant="brand"
+                  label={t("team.add.title")}
+                  onPress={openAddSheet}
+                />
+              )
+            }
+          />
           <View style={styles.views}>
             <SegmentedControl
               options={TEAM_VIEWS.map((value) => ({ value, label: t(`team.${value}`) }))}
@@ -47,10 +60,6 @@ export function TeamScreen({ route }: StaticScreenProps<{ view?: TeamView } | un
             />
           </View>
         </>
-      }
-      footer={
-        showsMembers &&
-        !team.isEmpty && <Button label={t("team.add.title")} icon="plus" onPress={openAddSheet} />
       }
     >
       {showsMembers ? <MembersView team={team} onAdd={openAddSheet} /> : <AttendanceView />}

@@ -66,7 +66,7 @@ export const texts = {
     approximate: {
       title: "Turn on Precise Location",
       message:
-        "An approximate position can be kilometres off. In Crewmark's settings, open Location and turn on Precise Location.",
+        "An approximate position can be kilometers off. In Crewmark's settings, open Location and turn on Precise Location.",
     },
     noFix: {
       title: "Can't find your position",
@@ -94,7 +94,7 @@ export const texts = {
     offline: {
       title: "You're offline",
       message:
-        "Clocking in needs a connection, so that your start time is exact. This screen carries on when you're back online.",
+        "Clocking in needs a connection, so that your start time is exact. You can continue when you're back online.",
     },
     alreadyHere: {
       title: "You're already clocked in",

@@ -7,7 +7,6 @@ export const texts = {
   back: "Back",
   done: "Done",
   continue: "Continue",
-  add: "Add",
   edit: "Edit",
   delete: "Delete",
   remove: "Remove",
@@ -15,7 +14,6 @@ export const texts = {
   undo: "Undo",
   copy: "Copy",
   copied: "Copied",
-  share: "Share",
   send: "Send",
   search: "Search",
   clearSearch: "Clear search",
@@ -25,7 +23,6 @@ export const texts = {
   loading: "Loading",
   required: "Required",
   optional: "Optional",
-  all: "All",
   none: "None",
   notSet: "Not set",
   you: "You",
@@ -59,7 +56,6 @@ export const texts = {
   validation: {
     required: "Fill in this field.",
     email: "Enter an email address, like name@example.com.",
-    number: "Enter a number.",
     range: "Enter a number from {{min}} to {{max}}.",
     tooLong_one: "Use {{count}} character at most.",
     tooLong_other: "Use {{count}} characters at most.",
@@ -74,7 +70,7 @@ export const texts = {
   },
   crash: {
     title: "Something went wrong",
-    message: "Your saved work is safe. Try again to carry on.",
+    message: "Your saved work is safe. Try again to continue.",
   },
   discardChanges: {
     title: "Discard your changes?",

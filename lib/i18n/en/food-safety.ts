@@ -62,7 +62,7 @@ export const texts = {
     title: "Mark as a mistake?",
     message:
       "{{value}} on {{time}} stays in the record and in exports, with your reason. This can't be undone.",
-    placeholder: "For example: logged on the wrong fridge",
+    placeholder: "For example, logged on the wrong fridge",
     confirm: "Mark as a mistake",
     done: "Marked as a mistake",
   },
@@ -78,11 +78,11 @@ export const texts = {
     moreSignOffs_one: "{{count}} more sign-off",
     moreSignOffs_other: "{{count}} more sign-offs",
     photo: "Photo proof",
-    add: "Create a task",
+    add: "Add a task",
     empty: {
       cleaning: "No cleaning checks yet",
       safety: "No safety checks yet",
-      manager: "Make a task a check, and each sign-off is recorded here.",
+      manager: "Record a task as a check, and each sign-off appears here.",
       staff: "Checks assigned to you appear here.",
     },
   },

@@ -9,7 +9,7 @@ export const texts = {
   version: "Version",
   notifications: {
     title: "Notifications",
-    message: "Choose what sends a push to your phone. Everything still appears in Activity.",
+    message: "Choose which notifications reach your phone. Everything still appears in Activity.",
     alwaysOn: "Always on",
     groups: {
       tasks: "Tasks",
@@ -44,7 +44,7 @@ export const texts = {
     },
     offline: {
       title: "There is no connection",
-      text: "Keep working. Checks, photos, comments and temperatures are saved on your phone and sent when you're back online.",
+      text: "Keep working. Checked steps, photos, comments and readings are saved on your phone and sent when you're back online.",
     },
     tasks: {
       title: "A task is missing",
@@ -81,7 +81,8 @@ export const texts = {
   deleteAccount: {
     title: "Delete account",
     removedTitle: "What is deleted",
-    removedText: "Your login, email address, sessions and devices. You leave every team.",
+    removedText:
+      "Your account and email address. You're signed out on every device and leave every team.",
     keptTitle: "What stays",
     keptText:
       "Your shifts, tasks, comments and readings stay with the business under your display name, because pay and inspection records depend on them.",

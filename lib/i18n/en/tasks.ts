@@ -32,7 +32,7 @@ export const texts = {
   closedDay: "Tasks are skipped for this day",
   earlier: {
     title: "Overdue from earlier days",
-    screenTitle: "Earlier overdue",
+    screenTitle: "Earlier tasks",
     emptyTitle: "Nothing left from earlier days",
     emptyMessage: "Tasks that aren't finished by the end of their day show up here.",
     missedCount_one: "Missed {{count}} time",
@@ -67,7 +67,7 @@ export const texts = {
     receivedAt: "Received {{time}}",
     skippedBy: "By {{name}}",
     skippedBySchedule: "The schedule changed, so it's no longer needed.",
-    edit: "Edit the task",
+    edit: "Edit task",
     undone: "The task is open again",
   },
   proof: {
@@ -99,6 +99,7 @@ export const texts = {
     photo: "Task photo",
     complete: "Task completed",
     undo: "Completion undone",
+    rejected: "Not accepted · {{change}}",
   },
 };
 

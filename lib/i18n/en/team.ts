@@ -93,8 +93,8 @@ export const texts = {
     addedToLocation: "Added to {{location}}",
     limits: "Temperature limits",
     unassignedTitle: "Needs a new assignee",
-    unassignedMessage_one: "Nobody on the team can do {{count}} task now.",
-    unassignedMessage_other: "Nobody on the team can do {{count}} tasks now.",
+    unassignedMessage_one: "{{count}} task now has nobody to do it.",
+    unassignedMessage_other: "{{count}} tasks now have nobody to do them.",
     grantOwnerWarning:
       "An owner controls every location and can remove other owners, including you.",
     removeOwnerWarning: "The new role applies at every location.",

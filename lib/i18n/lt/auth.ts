@@ -7,7 +7,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   email: "El. paštas",
   emailPlaceholder: "vardas@example.com",
   sendCode: "Gauti kodą el. paštu",
-  noPassword: "Slaptažodžio nereikia. Pirmą kartą? Pradėkite taip pat.",
+  noPassword: "Slaptažodžio nereikia. Jei paskyros neturite, ją sukursime.",
   language: "Kalba",
   unreachable: "Nepavyko prisijungti, bandykite dar kartą",
   tooManyAttempts: "Per daug bandymų. Bandykite po {{minutes}} min.",
@@ -52,7 +52,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   },
   signOut: {
     title: "Atsijungti?",
-    message: "Norint vėl prisijungti reikės naujo kodo iš el. laiško.",
+    message: "Norint vėl prisijungti, reikės naujo kodo iš el. laiško.",
     unsent_one: "Dar neišsiųstas {{count}} pakeitimas. Atsijungę dabar, jį prarasite.",
     unsent_few: "Dar neišsiųsti {{count}} pakeitimai. Atsijungę dabar, juos prarasite.",
     unsent_many: "Dar neišsiųsta {{count}} pakeitimo. Atsijungę dabar, juos prarasite.",

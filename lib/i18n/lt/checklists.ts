@@ -4,8 +4,8 @@ import type { LithuanianCatalog } from "../types";
 export const texts: LithuanianCatalog<typeof english.texts> = {
   title: "Kontroliniai sąrašai",
   create: "Naujas sąrašas",
-  emptyTitle: "Pridėkite pirmą kontrolinį sąrašą",
-  emptyMessage: "Surašykite žingsnius, pridėkite juos prie užduoties ir matysite, kas kurį atliko.",
+  emptyTitle: "Pridėkite pirmąjį kontrolinį sąrašą",
+  emptyMessage: "Surašykite žingsnius ir pridėkite juos prie užduoties. Matysite, kas kurį atliko.",
   itemCount_one: "{{count}} žingsnis",
   itemCount_few: "{{count}} žingsniai",
   itemCount_many: "{{count}} žingsnio",
@@ -16,7 +16,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   editor: {
     editTitle: "Redaguoti sąrašą",
     editScope:
-      "Naudojamas: {{taskTitles}}. Pakeitimai galioja tik neatliktoms užduotims, kurių terminas dar nesuėjo.",
+      "Naudojamas užduotyse: {{taskTitles}}. Pakeitimai galioja tik neatliktoms užduotims, kurių terminas dar nesuėjo.",
     name: "Pavadinimas",
     namePlaceholder: "Kasos uždarymas",
     items: "Žingsniai",

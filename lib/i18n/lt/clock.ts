@@ -106,7 +106,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     },
     alreadyElsewhere: {
       title: "Jau dirbate padalinyje „{{location}}“",
-      message: "Ta pamaina prasidėjo {{time}}. Baikite ją, tada galėsite pradėti pamainą čia.",
+      message: "Ta pamaina prasidėjo {{time}}. Ją baigę, galėsite pradėti naują.",
     },
   },
   out: {
@@ -137,6 +137,6 @@ export const errors: LithuanianCatalog<typeof english.errors> = {
   position_mocked: "Jūsų vieta imituojama. Išjunkite vietos imitavimo programėlę.",
   position_stale: "Vietos duomenys pasenę. Šiek tiek palaukite ir bandykite dar kartą.",
   position_imprecise: "Vieta netiksli: išeikite į lauką arba palaukite.",
-  outside_geofence: "Esate už padalinio zonos. Prieikite arčiau ir bandykite dar kartą.",
+  outside_geofence: "Esate už padalinio zonos ribų. Prieikite arčiau ir bandykite dar kartą.",
   shift_already_open: "Jūsų pamaina jau pradėta.",
 };

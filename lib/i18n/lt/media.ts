@@ -6,7 +6,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   takePhoto: "Fotografuoti",
   chooseFromLibrary: "Pasirinkti iš galerijos",
   photoNumber: "{{number}} nuotrauka iš {{total}}",
-  openPhoto: "Atverti {{number}} nuotrauką iš {{total}}",
+  openPhoto: "Atidaryti {{number}} nuotrauką iš {{total}}",
   previousPhoto: "Ankstesnė nuotrauka",
   nextPhoto: "Kita nuotrauka",
   loadFailed: "Nepavyko įkelti nuotraukos.",
@@ -24,7 +24,7 @@ export const errors: LithuanianCatalog<typeof english.errors> = {
   file_empty: "Failas tuščias.",
   file_missing: "Failo šiame telefone nebėra. Pridėkite jį iš naujo.",
   image_too_large: "Nuotrauka per didelė. Riba – 50 megapikselių.",
-  invalid_image: "Šio failo nepavyko atverti kaip nuotraukos. Nufotografuokite iš naujo.",
+  invalid_image: "Šio failo nepavyko atidaryti kaip nuotraukos. Nufotografuokite iš naujo.",
   media_not_found: "Įkelto failo serveryje nebėra. Pridėkite jį iš naujo.",
   storage_unavailable: "Serveris šiuo metu negali išsaugoti failų. Bandykite vėliau.",
 };

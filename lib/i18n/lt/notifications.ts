@@ -3,17 +3,18 @@ import type { LithuanianCatalog } from "../types";
 
 export const texts: LithuanianCatalog<typeof english.texts> = {
   title: "Pranešimai",
-  new: "Nauja",
+  new: "Naujas",
   unread_one: "{{count}} neperskaitytas",
   unread_few: "{{count}} neperskaityti",
   unread_many: "{{count}} neperskaityto",
   unread_other: "{{count}} neperskaitytų",
   markAllRead: "Pažymėti visus kaip perskaitytus",
-  emptyTitle: "Naujienų nėra",
+  emptyTitle: "Pranešimų nėra",
   emptyMessage: "Čia matysite komentarus, naujas užduotis ir darbo laiko pakeitimus.",
   permission: {
     title: "Įjunkite pranešimus",
-    message: "Sužinosite apie paminėjimus ir atsakymus. Apie kitus komentarus – tik per pamainą.",
+    message:
+      "Apie paminėjimus ir atsakymus pranešime visada, apie kitus komentarus – tik per pamainą.",
     blocked: "„Crewmark“ pranešimai išjungti. Palieskite ir atidarykite telefono nustatymus.",
   },
   kinds: {

@@ -22,9 +22,10 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   waiting: "Laukiama ryšio",
   sending: "Siunčiama",
   sendNow: "Siųsti dabar",
-  hint: "Išsaugota šiame telefone. Bus išsiųsta automatiškai.",
+  hint: "Išsaugota telefone, išsiųsime patys.",
   emptyTitle: "Viskas išsiųsta",
-  emptyMessage: "Be ryšio pažymėti žingsniai, nuotraukos, komentarai ir rodmenys laukia čia.",
+  emptyMessage:
+    "Kol nėra ryšio, pažymėti žingsniai, nuotraukos, komentarai ir matavimai laukia čia.",
   discardTitle: "Atmesti šį pakeitimą?",
   discardMessage: "Jis bus pašalintas iš telefono ir nebus išsiųstas.",
   tooLate: "Šis pakeitimas jau siunčiamas.",

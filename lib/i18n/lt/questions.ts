@@ -14,9 +14,9 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   answer: {
     heading: "Atsakymas iš žinyno",
     updated: "Atnaujinta {{date}}",
-    partOfProcedure: "Tai tik dalis ilgesnės instrukcijos. Atidarykite ją visą.",
+    partOfProcedure: "Tai tik ištrauka. Atidarykite visą instrukciją.",
     matchingStep: "Atitinka jūsų klausimą",
-    machineTranslation: "Mašininis vertimas. Jei kas neaišku, žiūrėkite originalą.",
+    machineTranslation: "Automatinis vertimas. Jei kas neaišku, žiūrėkite originalą.",
     untranslated: "Šios instrukcijos jūsų kalba dar nėra. Pranešime, kai ji bus parengta.",
     changed: "Po jūsų klausimo instrukcija pasikeitė. Atidarykite naujausią versiją.",
     withdrawnTitle: "Šis atsakymas pašalintas",
@@ -30,7 +30,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     message: "Klausimą gavo {{name}}. Pranešime, kai atsakys.",
     ownMessage: "Jis laukia jūsų klausimų sąraše: ten galite atsakyti ir papildyti žinyną.",
     badge: "Klausimas perduotas",
-    related: "Galbūt susiję",
+    related: "Gali būti susiję",
   },
   reply: {
     heading: "Vadovo atsakymas",
@@ -47,12 +47,12 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   inbox: {
     title: "Klausimai",
     escalated: {
-      tab: "Neatsakyti",
+      tab: "Neatsakyta",
       emptyTitle: "Neatsakytų klausimų nėra",
       emptyMessage: "Čia patenka klausimai, į kuriuos žinyne nėra atsakymo.",
     },
     resolved: {
-      tab: "Atsakyti",
+      tab: "Atsakyta",
       emptyTitle: "Atsakymų dar nėra",
       emptyMessage: "Atsakymai lieka čia, juos galima išsaugoti kaip instrukcijas.",
     },

@@ -11,7 +11,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   about: "Apie programėlę",
   version: "Versija",
   notifications: {
-    title: "Pranešimai",
+    title: "Pranešimai telefone",
     message: "Pasirinkite, apie ką pranešti telefone. Skiltyje „Pranešimai“ matysite viską.",
     alwaysOn: "Visada įjungta",
     groups: {
@@ -47,11 +47,11 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     },
     offline: {
       title: "Nėra ryšio",
-      text: "Dirbkite toliau. Pažymėti žingsniai, nuotraukos, komentarai ir temperatūros išsaugomi telefone ir išsiunčiami atsiradus ryšiui.",
+      text: "Dirbkite toliau. Pažymėti žingsniai, nuotraukos, komentarai ir matavimai išsaugomi telefone ir išsiunčiami atsiradus ryšiui.",
     },
     tasks: {
       title: "Nematau užduoties",
-      text: "Skiltyje „Šiandien“ rodomos jums arba jūsų pareigoms paskirtos viršuje nurodyto padalinio užduotys. Darbas po vidurnakčio priskiriamas ankstesnei dienai, kol prasideda nauja padalinio darbo diena.",
+      text: "Skiltyje „Šiandien“ rodomos jums arba jūsų pareigoms paskirtos užduotys. Patikrinkite, kuris padalinys pasirinktas ekrano viršuje. Darbas po vidurnakčio priskiriamas ankstesnei dienai, kol prasideda nauja padalinio darbo diena.",
     },
     email: {
       title: "Nebeturiu prieigos prie el. pašto",
@@ -85,7 +85,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     title: "Ištrinti paskyrą",
     removedTitle: "Kas ištrinama",
     removedText:
-      "Jūsų prisijungimas, el. pašto adresas, seansai ir įrenginiai. Paliksite visas komandas.",
+      "Jūsų paskyra ir el. pašto adresas. Atsijungsite visuose įrenginiuose ir paliksite visas komandas.",
     keptTitle: "Kas lieka",
     keptText:
       "Jūsų pamainos, užduotys, komentarai ir matavimai lieka įmonei su jūsų rodomu vardu, nes jų reikia darbo užmokesčiui ir patikrinimams.",
@@ -96,14 +96,14 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     action: "Ištrinti mano paskyrą",
     confirm: "Ištrinti visam laikui",
     confirmTitle: "Ištrinti jūsų paskyrą?",
-    confirmMessage: "Šio veiksmo atšaukti negalima. Dar neišsiųsti pakeitimai bus prarasti.",
+    confirmMessage: "Šio veiksmo atšaukti negalėsite. Dar neišsiųsti pakeitimai bus prarasti.",
     deleted: "Jūsų paskyra ištrinta",
   },
   deleteBusiness: {
     action: "Ištrinti įmonę",
     title: "Ištrinti įmonę „{{name}}“?",
     message:
-      "Visi padaliniai, pamainos, užduotys, instrukcijos ir maisto saugos įrašai bus ištrinti visiems. Šio veiksmo atšaukti negalima, todėl pirmiausia eksportuokite reikalingas ataskaitas.",
+      "Visi padaliniai, pamainos, užduotys, instrukcijos ir maisto saugos įrašai bus ištrinti visiems. Šio veiksmo atšaukti negalėsite, todėl pirmiausia eksportuokite reikalingas ataskaitas.",
     confirm: "Ištrinti visam laikui",
     nameLabel: "Patvirtinkite įrašydami įmonės pavadinimą",
     deleted: "Įmonė ištrinta",

@@ -4,19 +4,19 @@ import type { LithuanianCatalog } from "../types";
 export const texts: LithuanianCatalog<typeof english.texts> = {
   panes: { day: "Pagal dieną", templates: "Šablonai" },
   firstTask: {
-    title: "Pridėkite pirmą užduotį",
+    title: "Pridėkite pirmąją užduotį",
     message: "Paskirkite ją žmogui ar pareigoms, ir reikiamą dieną ji atsiras jų užduočių sąraše.",
   },
   day: {
     emptyTitle: "Šią dieną užduočių nėra",
     emptyMessage: "Pasirinkite kitą dieną ir pamatysite jos užduotis.",
-    beyondHorizon: "Pasikartojančios užduotys čia atsiranda prieš savaitę iki jų dienos.",
+    beyondHorizon: "Pasikartojančios užduotys čia atsiranda likus savaitei iki jų dienos.",
   },
   filter: {
     status: "Būsena",
     anyStatus: "Visos būsenos",
     everyone: "Visi",
-    emptyTitle: "Šiuos filtrus atitinkančių užduočių nėra",
+    emptyTitle: "Tokių užduočių nėra",
     clear: "Išvalyti filtrus",
   },
   skipDay: {
@@ -24,7 +24,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     hint: "Kai padalinys nedirba",
     title: "Praleisti visą dieną?",
     message:
-      "{{day}}: visos neatliktos užduotys bus praleistos su jūsų priežastimi. Tai galėsite atšaukti.",
+      "{{day}}: visos neatliktos užduotys bus praleistos su jūsų nurodyta priežastimi. Tai galėsite atšaukti.",
     placeholder: "Nedirbame dėl šventės",
     confirm: "Praleisti dieną",
     result: "Diena praleista",
@@ -41,14 +41,14 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     duplicate: "Sukurti kopiją",
     pause: {
       label: "Pristabdyti",
-      hint: "Nebus skiriama, kol pratęsite",
+      hint: "Nebus skiriama, kol nepratęsite",
       result: "Užduotis pristabdyta",
     },
     resume: { label: "Pratęsti", hint: "Vėl skiriama nuo šiandien", result: "Užduotis pratęsta" },
     archive: {
       label: "Archyvuoti",
       hint: "Nebebus skiriama, istorija išliks",
-      result: "Užduotis perkelta į archyvą",
+      result: "Užduotis archyvuota",
     },
     restore: { label: "Atkurti", hint: "Grįš į šablonų sąrašą", result: "Užduotis atkurta" },
   },
@@ -73,7 +73,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     dueTimePassed: "{{time}} jau praėjo, todėl šiandienos užduotis iškart vėluotų.",
     startTomorrow: "Pradėti rytoj",
     noChecklist: "Be kontrolinio sąrašo",
-    photoRequired: "Būtina nuotrauka",
+    photoRequired: "Reikia nuotraukos",
     nextDays: "Artimiausios dienos: {{days}}",
     today: "šiandien",
     save: "Išsaugoti užduotį",

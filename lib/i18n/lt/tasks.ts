@@ -70,13 +70,13 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     complete: "Užbaigti",
     next: "Toliau: {{title}}",
     backToList: "Grįžti į sąrašą",
-    stillNeeded: "Dar trūksta: {{list}}",
+    stillNeeded: "Dar trūksta {{list}}",
     requiredSteps_one: "{{count}} privalomo žingsnio",
     requiredSteps_few: "{{count}} privalomų žingsnių",
     requiredSteps_many: "{{count}} privalomo žingsnio",
     requiredSteps_other: "{{count}} privalomų žingsnių",
     aPhoto: "nuotraukos",
-    notStarted: "Bus galima atlikti: {{day}}",
+    notStarted: "Bus galima atlikti nuo {{day}}",
     doneOnTime: "Atlikta laiku",
     doneLate: "Atlikta pavėlavus {{duration}}",
     byYou: "Atlikote {{time}}",
@@ -106,7 +106,8 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   skip: {
     label: "Praleisti",
     title: "Praleisti šią užduotį?",
-    message: "Praleidžiama tik šios dienos užduotis. Įrašuose ji liks su jūsų priežastimi.",
+    message:
+      "Praleidžiama tik šios dienos užduotis. Įrašuose ji liks su jūsų nurodyta priežastimi.",
     placeholder: "Kodėl jos nereikia?",
     result: "Užduotis praleista",
   },
@@ -116,7 +117,8 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     lostRace: "Užduotį „{{title}}“ jau atliko {{name}}, {{time}}.",
     photo: "Užduoties nuotrauka",
     complete: "Užduotis užbaigta",
-    undo: "Užbaigimas atšauktas",
+    undo: "Užbaigimas anuliuotas",
+    rejected: "Nepriimta · {{change}}",
   },
 };
 
@@ -124,7 +126,7 @@ export const errors: LithuanianCatalog<typeof english.errors> = {
   task_already_completed: "Šią užduotį jau atliko {{completedByName}}.",
   task_skipped: "Vadovas praleido šią užduotį: {{reason}}",
   task_requirements_unmet: "Dar trūksta privalomo žingsnio arba nuotraukos.",
-  task_not_started: "Šios užduoties negalima užbaigti anksčiau nei jos dieną.",
-  task_undo_expired: "Atšaukti jau per vėlu. Paprašykite vadovo grąžinti užduotį.",
+  task_not_started: "Šios užduoties diena dar neatėjo, todėl jos užbaigti negalima.",
+  task_undo_expired: "Anuliuoti jau per vėlu. Paprašykite vadovo grąžinti užduotį.",
   task_item_not_found: "Šis žingsnis pašalintas iš kontrolinio sąrašo.",
 };

@@ -6,7 +6,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   translating: "Verčiama…",
   translateInto: "Pasirinkite vertimo kalbą",
   showOriginal: "Rodyti originalą",
-  machineTranslation: "Mašininis vertimas",
+  machineTranslation: "Automatinis vertimas",
   failed: "Išversti nepavyko",
   location: {
     title: "Vertimo kalbos",

@@ -16,7 +16,7 @@ INVITE_TEXT = LocalizedText(
         "{inviter} kviečia jus į įmonės „{business}“ padalinio „{location}“ komandą.\n\n"
         "Jūsų kvietimo kodas: {code}\n\n"
         "Atidarykite „Crewmark“ programėlę, prisijunkite adresu {email} ir įveskite kodą. "
-        "Arba telefone atverkite šią nuorodą: crewmark://join/{code}\n\n"
+        "Arba telefone atidarykite šią nuorodą: crewmark://join/{code}\n\n"
         "Kodas vienkartinis, galioja 7 dienas ir tinka tik su šiuo el. pašto adresu."
     ),
 )

@@ -18,7 +18,7 @@ test("staff log a temperature", async ({ page, t, signIn, device, capture }) => 
   await signIn("staff@example.com");
   await openTab(page, t);
   await expect(page.getByText("Milk fridge")).toBeVisible();
-  await capture("food-safety-units");
+  await capture("food-safety/units");
 
   await page
     .getByRole("button", { name: t("foodSafety.log.forUnit", { name: "Freezer" }) })
@@ -26,18 +26,18 @@ test("staff log a temperature", async ({ page, t, signIn, device, capture }) => 
   const field = page.getByRole("textbox", { name: t("foodSafety.log.temperature") });
   await page.keyboard.type("18,5");
   await expect(field).toHaveValue("−18,5");
-  await capture("food-safety-log-pass");
+  await capture("food-safety/log-pass");
 
   await field.fill("-12");
   const saveButton = page.getByRole("button", { name: t("foodSafety.log.saveAndNotify") });
   await saveButton.click();
-  await capture("food-safety-log-fail");
+  await capture("food-safety/log-fail");
 
   await device.setOnline(false);
   await page.getByRole("button", { name: t("foodSafety.log.actions.closedDoor") }).click();
   await saveButton.click();
   await expect(page.getByText(t("foodSafety.unsentFail")).first()).toBeVisible();
-  await capture("food-safety-units-offline", { height: 960 });
+  await capture("food-safety/units-offline", { height: 960 });
 });
 
 test("units not logged today", async ({ page, t, server, signIn, capture }) => {
@@ -45,7 +45,7 @@ test("units not logged today", async ({ page, t, server, signIn, capture }) => {
   await signIn("staff@example.com");
   await openTab(page, t);
   await expect(page.getByText(t("foodSafety.notLoggedToday"))).toHaveCount(3);
-  await capture("food-safety-units-due");
+  await capture("food-safety/units-due");
 });
 
 test("a manager reviews the records", async ({ page, t, signIn, capture }) => {
@@ -55,19 +55,19 @@ test("a manager reviews the records", async ({ page, t, signIn, capture }) => {
     .getByRole("button", { name: t("foodSafety.openUnit", { name: "Milk fridge" }) })
     .click();
   await expect(page.getByText(t("foodSafety.chart.highest"))).toBeVisible();
-  await capture("food-safety-unit", { height: 1200 });
+  await capture("food-safety/unit", { height: 1200 });
 
   await page
     .getByRole("button", { name: t("foodSafety.mistake.confirm") })
     .first()
     .click();
-  await capture("food-safety-mistake");
+  await capture("food-safety/mistake");
   await page.getByRole("button", { name: t("common.close") }).click();
   await page.getByRole("button", { name: t("common.back") }).click();
 
   for (const section of ["cleaning", "safety"] as const) {
     await page.getByRole("radio", { name: t(`foodSafety.sections.${section}`) }).click();
-    await capture(`food-safety-${section}`, { height: 1200 });
+    await capture(`food-safety/${section}`, { height: 1200 });
   }
 });
 
@@ -75,9 +75,9 @@ test("no units and no checks", async ({ page, t, signIn, network, capture }) => 
   await network.respond(/^\/(temperature-units|checks)/, EMPTY_PAGE);
   await signIn("manager@example.com");
   await openFromMore(page, t);
-  await capture("food-safety-units-empty");
+  await capture("food-safety/units-empty");
   await page.getByRole("radio", { name: t("foodSafety.sections.cleaning") }).click();
-  await capture("food-safety-checks-empty");
+  await capture("food-safety/checks-empty");
 });
 
 test("loading and error", async ({ page, t, signIn, network, capture }) => {
@@ -85,8 +85,8 @@ test("loading and error", async ({ page, t, signIn, network, capture }) => {
   await network.fail("/checks");
   await signIn("staff@example.com");
   await openTab(page, t);
-  await capture("food-safety-loading");
+  await capture("food-safety/loading");
   await page.getByRole("radio", { name: t("foodSafety.sections.safety") }).click();
   await expect(page.getByRole("button", { name: t("common.retry") })).toBeVisible();
-  await capture("food-safety-error");
+  await capture("food-safety/error");
 });

@@ -38,7 +38,7 @@ export function createNetwork(page: Page, apiUrl: string) {
 
     fail: (
       pattern: PathPattern,
-      { method, status = 500, code = "internal_error", details = {} }: FailureOptions = {},
+      { method, status = 500, code = "server_error", details = {} }: FailureOptions = {},
     ) =>
       intercept(pattern, method, (route) =>
         route.fulfill({ status, json: { code, message: "Simulated failure", details } }),

@@ -18,7 +18,7 @@ test.each([
   ["long", "Monday, 11 Jan", "Pirmadienis, sausio 11 d."],
   ["medium", "Mon, 11 Jan", "Pr, sausio 11 d."],
   ["short", "11 Jan", "sausio 11 d."],
-  ["year", "11 Jan 2027", "2027 m. sausio 11 d."],
+  ["year", "11 Jan 2027", "2027-01-11"],
   ["month", "January 2027", "2027 m. sausis"],
 ] as const)("a day in the %s style", (style, expectedEnglish, expectedLithuanian) => {
   expect(formatDay("2027-01-11", "en", style)).toBe(expectedEnglish);
@@ -45,7 +45,9 @@ test.each([
 });
 
 test("a range names its years only when they differ", () => {
-  expect(formatDayRange("2027-01-04", "2027-01-10", "en")).toBe("4 Jan – 10 Jan");
+  expect(formatDayRange("2027-01-04", "2027-01-10", "en")).toBe("4–10 Jan");
+  expect(formatDayRange("2027-01-04", "2027-01-10", "lt")).toBe("sausio 4–10 d.");
+  expect(formatDayRange("2027-01-25", "2027-02-07", "en")).toBe("25 Jan – 7 Feb");
   expect(formatDayRange("2026-12-28", "2027-01-03", "en")).toBe("28 Dec 2026 – 3 Jan 2027");
 });
 
