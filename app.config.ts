@@ -8,6 +8,7 @@ import { colors } from "./lib/theme";
 
 const APPLICATION_ID = "app.crewmark";
 const googleMapsKey: string | undefined = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+const buildNumber = Number(process.env.BUILD_NUMBER ?? 1);
 const permissionTexts = englishLocale.ios;
 
 const config: ExpoConfig = {
@@ -23,10 +24,12 @@ const config: ExpoConfig = {
   locales: { en: "./assets/locales/en.json", lt: "./assets/locales/lt.json" },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(buildNumber),
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: buildNumber,
     // The query cache and the offline queue hold business data.
     allowBackup: false,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
@@ -53,7 +56,8 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: permissionTexts.NSLocationWhenInUseUsageDescription,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never requested, but the library links the API, and the App Store then requires a text.
+        motionUsagePermission: permissionTexts.NSMotionUsageDescription,
       },
     ],
     [
