@@ -9,6 +9,7 @@ import {
   useAudioRecorderState,
   type RecordingOptions,
 } from "expo-audio";
+import { useKeepAwake } from "expo-keep-awake";
 
 import type { AudioAdapter, AudioPlayer, AudioRecorder, AudioSource } from "../types";
 import { importFile } from "./local-files";
@@ -32,6 +33,8 @@ export const audio: AudioAdapter = {
 };
 
 function useRecorder(): AudioRecorder {
+  // expo-audio pauses a recording when the screen locks, which takes 30 seconds by default.
+  useKeepAwake();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const {
     isRecording,

@@ -1,5 +1,6 @@
 import { renderHook } from "@testing-library/react-native";
 import * as ExpoAudio from "expo-audio";
+import { useKeepAwake } from "expo-keep-awake";
 
 import { audio } from "@/lib/adapters/device/audio";
 import { resolveFile } from "@/lib/adapters/device/local-files";
@@ -15,6 +16,8 @@ jest.mock("expo-audio", () => ({
   useAudioPlayerStatus: jest.fn(),
 }));
 
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
+
 const expoAudio = ExpoAudio as any;
 
 test.each([
@@ -26,6 +29,14 @@ test.each([
   expoAudio.useAudioRecorderState.mockReturnValue({ metering });
 
   expect(renderHook(audio.useRecorder).result.current.level).toBe(level);
+});
+
+test("the recorder keeps the screen on", () => {
+  jest.mocked(useKeepAwake).mockClear();
+
+  renderHook(audio.useRecorder);
+
+  expect(useKeepAwake).toHaveBeenCalled();
 });
 
 test("recording is allowed from start until stop, which returns the file", async () => {
