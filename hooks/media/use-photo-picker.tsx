@@ -35,8 +35,9 @@ export function usePhotoPicker({ pickerId, maxCount = 1, onPhotos }: PhotoPicker
   const runPicker = async (pick: () => Promise<PhotoResult>) => {
     try {
       await AsyncStorage.setItem(ACTIVE_PICKER_KEY, pickerId);
-      const result = await pick();
-      await AsyncStorage.removeItem(ACTIVE_PICKER_KEY);
+      const result = await pick().finally(() =>
+        AsyncStorage.removeItem(ACTIVE_PICKER_KEY).catch(console.warn),
+      );
       if (result.status === "picked") await onPhotos(result.photos);
       else if (result.status !== "canceled") setSheet(result.status);
     } catch {

@@ -87,7 +87,8 @@ export function createSession(options: UserScopeOptions) {
 
     /** Deletes everything that the phone holds for the user, unsent changes included. */
     async signOut() {
-      await findScope()?.closeAndDeleteAll();
+      // The scope is closed even if deleting fails, so the session must end too.
+      await findScope()?.closeAndDeleteAll().catch(console.warn);
       await credentials.revokeToken();
       setState({ status: "signedOut", hasExpired: false });
       await AsyncStorage.removeItem(PROFILE_KEY);
