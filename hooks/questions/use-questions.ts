@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
 import { useMembership } from "@/hooks/session/use-membership";
@@ -34,7 +35,7 @@ export function useQuestions(name: QuestionListName) {
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     staleTime: 0,
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
   });
 }
 
