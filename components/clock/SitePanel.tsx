@@ -6,6 +6,7 @@ import { Badge } from "@/components/ui/Badge";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Text } from "@/components/ui/Text";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import type { MeasuredSiteCheck } from "@/lib/clock/site-check";
 import { formatDistance } from "@/lib/format";
 import { colors, spacing } from "@/lib/theme";
@@ -39,6 +40,8 @@ export function SitePanel({ locationName, radiusM, siteCheck }: SitePanelProps) 
     typeof reading?.accuracyM === "number"
       ? `± ${formatMeters(reading.accuracyM)}`
       : t("clock.accuracyUnknown");
+  const badgeLabel = t(`clock.status.${status}.badge`);
+  useAnnouncement(badgeLabel);
   const spinner = !reading && <ActivityIndicator aria-hidden color={colors.control} />;
 
   return (
@@ -49,9 +52,7 @@ export function SitePanel({ locationName, radiusM, siteCheck }: SitePanelProps) 
         height={Math.round(screenHeight * DIAGRAM_TO_SCREEN_HEIGHT_RATIO)}
       />
       <View style={styles.verdict}>
-        <View aria-live="polite">
-          <Badge {...BADGES[status]} label={t(`clock.status.${status}.badge`)} />
-        </View>
+        <Badge {...BADGES[status]} label={badgeLabel} />
         <Text role="heading" variant="title">
           {t(`clock.status.${status}.title`, { location: locationName, remaining })}
         </Text>

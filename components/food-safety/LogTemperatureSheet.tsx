@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, type TextInput } from "react-native";
 import { z } from "zod";
 
 import { Banner } from "@/components/ui/Banner";
@@ -58,6 +59,7 @@ function getVerdict(valueC: number | null, limits: TemperatureLimits): keyof typ
 
 export function LogTemperatureSheet({ unit, onSave, ...sheetProps }: LogTemperatureSheetProps) {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInput>(null);
   const { control, formState, getValues, handleSubmit, reset, setValue } = useForm({
     // A freezer's reading starts with its sign.
     defaultValues: { valueC: unit.maxC < 0 ? MINUS_SIGN : "", note: "" },
@@ -78,6 +80,7 @@ export function LogTemperatureSheet({ unit, onSave, ...sheetProps }: LogTemperat
   return (
     <Sheet
       {...sheetProps}
+      initialFocusRef={inputRef}
       title={unit.name}
       subtitle={t("foodSafety.allowed", { limits: formatLimits(unit, i18n.language) })}
       footer={
@@ -90,15 +93,13 @@ export function LogTemperatureSheet({ unit, onSave, ...sheetProps }: LogTemperat
     >
       <TemperatureField
         large
-        autoFocus
+        ref={inputRef}
         label={t("foodSafety.log.temperature")}
         value={field.value}
         onChangeText={field.onChange}
         error={fieldState.error?.message}
       />
-      <View aria-live="polite">
-        <Banner {...VERDICTS[verdict]} message={t(`foodSafety.log.verdicts.${verdict}`)} />
-      </View>
+      <Banner {...VERDICTS[verdict]} message={t(`foodSafety.log.verdicts.${verdict}`)} />
       <FormTextField
         control={control}
         name="note"

@@ -4,7 +4,7 @@ import {
 } from "@react-navigation/bottom-tabs";
 import { use } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Platform, Pressable, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
@@ -24,7 +24,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View
-      role="tablist"
+      // iOS has no trait for `tab`: VoiceOver announces tabs only inside a view with this one.
+      accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
+      collapsable={false}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
     >

@@ -20,7 +20,7 @@ export function ExportFooter({ exportState, disabled }: ExportFooterProps) {
     return (
       <View style={styles.row}>
         <ActivityIndicator aria-hidden color={colors.brand} />
-        <View aria-live="polite" style={styles.progress}>
+        <View aria-live="polite" collapsable={false} style={styles.progress}>
           <Text variant="label">{status}</Text>
           <ProgressBar value={progress} label={status} tone="accent" />
         </View>

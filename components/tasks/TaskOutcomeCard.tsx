@@ -54,7 +54,7 @@ export function TaskOutcomeCard({ task, viewer, onUndo }: TaskOutcomeCardProps) 
 
   return (
     <Card rings tone={tone} contentStyle={styles.content}>
-      <View aria-live="polite" style={styles.outcome}>
+      <View aria-live="polite" collapsable={false} style={styles.outcome}>
         <View style={[styles.icon, { backgroundColor: tones[tone].icon }]}>
           <Icon name={task.completedAt ? "check" : "skip-forward"} size={24} tone="inverse" />
         </View>

@@ -28,7 +28,7 @@ export function TranslateAction({ translation, style }: TranslateActionProps) {
   }[status];
 
   return (
-    <View aria-live="polite" style={[styles.row, style]}>
+    <View aria-live="polite" collapsable={false} style={[styles.row, style]}>
       <Button
         {...button}
         variant="link"

@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useSheetDismissal } from "@/hooks/use-sheet-dismissal";
+import { runAfterWindowFocus } from "@/lib/window-focus";
 
 import { ListRow, type ListRowProps } from "./ListRow";
 import { Sheet, type SheetProps } from "./Sheet";
 
 export type SheetAction = Pick<ListRowProps, "icon" | "subtitle" | "destructive" | "disabled"> & {
   label: string;
-  /** Runs after the sheet is gone, so it may open a camera, a share dialog or another sheet. */
+  /** Runs after the sheet is gone, so it may open a camera, a share dialog, another sheet or the keyboard. */
   onPress: () => void;
 };
 
@@ -36,7 +37,7 @@ export function ActionSheet({ actions, children, title, ...sheetProps }: ActionS
           title={label}
           titleWeight="medium"
           chevron={false}
-          onPress={() => closeAndRun(onPress)}
+          onPress={() => closeAndRun(() => runAfterWindowFocus(onPress))}
         />
       ))}
     </Sheet>

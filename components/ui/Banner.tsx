@@ -1,5 +1,6 @@
 import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { opacity, radius, sizes, spacing, type Tone, tones } from "@/lib/theme";
 
 import { Button } from "./Button";
@@ -34,6 +35,8 @@ export function Banner({
   action,
   style,
 }: BannerProps) {
+  const isAlert = tone === "danger" && !onPress;
+  useAnnouncement(isAlert ? message : undefined);
   const bannerStyle = [
     styles.banner,
     { backgroundColor: tones[tone].badge, borderColor: tones[tone].border },
@@ -72,7 +75,7 @@ export function Banner({
     );
   }
   return (
-    <View role={tone === "danger" ? "alert" : undefined} aria-live="polite" style={bannerStyle}>
+    <View role={isAlert ? "alert" : undefined} style={bannerStyle}>
       {content}
       {action && <Button {...action} variant="link" size="small" />}
     </View>

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import { useAdapters } from "@/lib/adapters/context";
 import type { DateTimePickerProps } from "@/lib/adapters/types";
@@ -20,11 +19,11 @@ export type DateTimeDialogProps = Pick<
 /** Android has a system dialog. Elsewhere the picker is inline, so it goes in a sheet with Done. */
 export function DateTimeDialog({ visible, title, onClose, ...pickerProps }: DateTimeDialogProps) {
   const { t, i18n } = useTranslation();
-  const { DateTimePicker } = useAdapters();
+  const { DateTimePicker, dateTimePickerPresentation } = useAdapters();
   const [draftValue, setDraftValue] = useState<string>();
   const value = draftValue ?? pickerProps.value;
 
-  if (Platform.OS === "android") {
+  if (dateTimePickerPresentation === "dialog") {
     return visible && <DateTimePicker {...pickerProps} locale={i18n.language} onClose={onClose} />;
   }
 

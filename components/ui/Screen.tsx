@@ -114,7 +114,7 @@ export function Screen({
 
 function Hint({ text, icon, tone, position }: FooterHint) {
   return (
-    <View aria-live="polite" style={styles.hint}>
+    <View aria-live="polite" collapsable={false} style={styles.hint}>
       <IconText icon={icon} tone={tone} variant={position === "below" ? "caption" : "metadata"}>
         {text}
       </IconText>

@@ -1,6 +1,6 @@
-import { memo, type ReactNode, useEffect, useEffectEvent } from "react";
+import { memo, type ReactNode, type RefObject, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Pressable, ScrollView, StyleSheet, type TextInput, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCloseOnBlur } from "@/hooks/use-close-on-blur";
 import { useEntranceOffset } from "@/hooks/use-entrance-offset";
 import { colors, radius, spacing } from "@/lib/theme";
+import { runAfterWindowFocus } from "@/lib/window-focus";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -21,6 +22,8 @@ export type SheetProps = {
   onClose: () => void;
   /** Called once the sheet is gone. Only then can iOS present a camera, a share dialog or another sheet. */
   onDismissed?: () => void;
+  /** Use it instead of `autoFocus`, which opens no keyboard in a modal on Android. */
+  initialFocusRef?: RefObject<TextInput | null>;
   title?: string;
   subtitle?: string;
   children?: ReactNode;
@@ -45,6 +48,7 @@ export function Sheet(props: SheetProps) {
       statusBarTranslucent
       navigationBarTranslucent
       onRequestClose={props.onClose}
+      onShow={() => runAfterWindowFocus(() => props.initialFocusRef?.current?.focus())}
     >
       <SheetPanel {...props} />
       <DismissalListener onDismissed={props.onDismissed} />

@@ -1,5 +1,4 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
-import { Platform } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { DayStepper } from "@/components/ui/DayStepper";
@@ -90,10 +89,12 @@ test("an error boundary reports an error in the first render", () => {
 });
 
 describe("DayStepper", () => {
-  function renderDayStepper() {
+  function renderDayStepper(dateTimePickerPresentation = "inline") {
     const onChange = jest.fn();
     render(
-      <AdaptersProvider adapters={{ DateTimePicker: FakeDateTimePicker } as Adapters}>
+      <AdaptersProvider
+        adapters={{ DateTimePicker: FakeDateTimePicker, dateTimePickerPresentation } as Adapters}
+      >
         <DayStepper
           value="2027-01-11"
           today="2027-01-11"
@@ -114,13 +115,16 @@ describe("DayStepper", () => {
     expect(onChange.mock.calls).toEqual([["2027-01-10"]]);
   });
 
-  test("reports a picked day once", async () => {
-    const onChange = renderDayStepper();
+  test.each(["inline", "dialog"])(
+    "reports a day picked in the %s picker once",
+    async (presentation) => {
+      const onChange = renderDayStepper(presentation);
 
-    await pressButton(/Choose a day/);
-    await userEvent.press(screen.getByTestId("date-2027-01-05"));
-    if (Platform.OS === "ios") await pressButton("Done");
+      await pressButton(/Choose a day/);
+      await userEvent.press(screen.getByTestId("date-2027-01-05"));
+      if (presentation === "inline") await pressButton("Done");
 
-    expect(onChange.mock.calls).toEqual([["2027-01-05"]]);
-  });
+      expect(onChange.mock.calls).toEqual([["2027-01-05"]]);
+    },
+  );
 });

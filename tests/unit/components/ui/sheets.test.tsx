@@ -1,11 +1,12 @@
-import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { type ReactNode, useState } from "react";
-import { Modal } from "react-native";
+import { Modal, type TextInput } from "react-native";
 
 import { ActionSheet } from "@/components/ui/ActionSheet";
 import { ConfirmSheet } from "@/components/ui/ConfirmSheet";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { ReasonSheet } from "@/components/ui/ReasonSheet";
+import { Sheet } from "@/components/ui/Sheet";
 import { getErrorText } from "@/lib/i18n";
 
 function renderOpenSheet(
@@ -28,8 +29,17 @@ test("an action runs once, after its sheet is gone", async () => {
 
   await pressButton("Camera");
 
-  expect(onPress).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(onPress).toHaveBeenCalledTimes(1));
   expect(onPress).toHaveReturnedWith(false);
+});
+
+test("the initial field takes the focus once the sheet is shown", async () => {
+  const input = { focus: jest.fn() } as unknown as TextInput;
+  renderOpenSheet((props) => <Sheet {...props} initialFocusRef={{ current: input }} />);
+
+  screen.UNSAFE_getByType(Modal).props.onShow();
+
+  await waitFor(() => expect(input.focus).toHaveBeenCalledTimes(1));
 });
 
 test("Android back closes a confirmation without confirming", async () => {
