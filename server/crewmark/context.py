@@ -10,6 +10,7 @@ from sqlalchemy import Connection, CursorResult, Executable, Select, bindparam, 
 from sqlalchemy.orm import Session
 
 from crewmark.business_day import BusinessCalendar
+from crewmark.errors import NotFoundError
 from crewmark.members.models import Role
 from crewmark.notifications.messages import PushMessage
 from crewmark.orm import Base, Record
@@ -75,6 +76,13 @@ class TransactionContext:
     def find_record(self, model: type[RecordT], record_id: str) -> RecordT | None:
         """Load by id. `Session.get` builds its statement on every call, at twice the cost."""
         record: RecordT | None = self.session.scalar(build_id_query(model), {"id": record_id})
+        return record
+
+    def require_record(self, model: type[RecordT], record_id: str) -> RecordT:
+        """Load by id, or refuse in the same words as for a record at another location."""
+        record = self.find_record(model, record_id)
+        if not record:
+            raise NotFoundError("Record")
         return record
 
     def execute(

@@ -3,6 +3,7 @@
 from datetime import UTC, date, datetime
 from typing import Annotated
 
+from fastapi import Query
 from pydantic import (
     AfterValidator,
     AwareDatetime,
@@ -15,6 +16,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 UUID_PATTERN = r"^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$"
+MAX_TITLE_LENGTH = 200
 
 
 class ApiModel(BaseModel):
@@ -30,7 +32,10 @@ class ApiModel(BaseModel):
 
 
 def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
+    # Python counts four control characters as whitespace that Pydantic's trimming leaves.
+    if not (words := text.split()):
+        raise ValueError("must not be blank")
+    return " ".join(words)
 
 
 def convert_to_utc(instant: datetime) -> datetime:
@@ -39,11 +44,14 @@ def convert_to_utc(instant: datetime) -> datetime:
 
 Id = Annotated[str, StringConstraints(pattern=UUID_PATTERN, to_lower=True)]
 
+LocationIdQuery = Annotated[Id, Query(alias="locationId")]
 # Trimmed text. PostgreSQL cannot store NUL. Each use adds its own length limits.
 Text = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$")]
 
 Name = Annotated[Text, Field(min_length=1, max_length=100), AfterValidator(collapse_whitespace)]
-Title = Annotated[Text, Field(min_length=1, max_length=200), AfterValidator(collapse_whitespace)]
+Title = Annotated[
+    Text, Field(min_length=1, max_length=MAX_TITLE_LENGTH), AfterValidator(collapse_whitespace)
+]
 RoleTag = Annotated[Text, Field(min_length=1, max_length=40), AfterValidator(collapse_whitespace)]
 Reason = Annotated[Text, Field(min_length=1, max_length=500)]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]

@@ -71,3 +71,7 @@ def test_a_failed_commit_is_a_server_error(runtime, staff):
 
     event.listen(runtime.database.write_engine, "commit", fail_commit)
     assert read_error(staff.patch("/me", json={"name": "Nida"})) == (500, "server_error")
+
+
+def test_a_name_of_separator_control_characters_is_refused(staff):
+    assert read_error(staff.patch("/me", json={"name": "\x1c"})) == (422, "validation_failed")

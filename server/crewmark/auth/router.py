@@ -2,6 +2,7 @@ from fastapi import APIRouter, Request
 
 from crewmark.auth import profile, sessions, sign_in
 from crewmark.auth.emails import CODE_SUBJECT, CODE_TEXT
+from crewmark.auth.rate_limits import get_client_address, refund_attempt
 from crewmark.auth.schemas import (
     CodeRequest,
     TokenResponse,
@@ -18,7 +19,7 @@ router = APIRouter(tags=["auth"])
 
 @router.post("/auth/code", status_code=204)
 async def request_code(body: CodeRequest, request: Request, runner: AnonymousRunner) -> None:
-    client_address = request.client.host if request.client else ""
+    client_address = get_client_address(request)
     secret_key = runner.runtime.settings.secret_key
     issued = await runner.write(sign_in.issue_code, body, client_address, secret_key)
     try:
@@ -28,7 +29,7 @@ async def request_code(body: CodeRequest, request: Request, runner: AnonymousRun
             CODE_TEXT.format(issued.language, code=issued.code),
         )
     except MailUnavailableError:
-        await runner.write(sign_in.refund_email_attempt, issued)
+        await runner.write(refund_attempt, issued.email_attempt_id)
         raise
 
 

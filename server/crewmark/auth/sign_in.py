@@ -7,9 +7,9 @@ from hashlib import sha256
 from secrets import randbelow
 
 from pydantic import SecretStr
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
-from crewmark.auth.models import RateLimitAttempt, SignInChallenge, User
+from crewmark.auth.models import SignInChallenge, User
 from crewmark.auth.rate_limits import RateLimit
 from crewmark.auth.schemas import CodeRequest, VerifyRequest
 from crewmark.auth.sessions import create_session
@@ -51,10 +51,10 @@ def issue_code(
     context: TransactionContext, request: CodeRequest, client_address: str, secret_key: SecretStr
 ) -> IssuedCode:
     """Replace the address's code with a new one."""
-    EMAIL_RATE_LIMIT.check(context, request.email)
-    ADDRESS_RATE_LIMIT.check(context, client_address)
-    ADDRESS_RATE_LIMIT.record(context, client_address)
-    email_attempt_id = EMAIL_RATE_LIMIT.record(context, request.email)
+    EMAIL_RATE_LIMIT.require_attempt(context, request.email)
+    ADDRESS_RATE_LIMIT.require_attempt(context, client_address)
+    ADDRESS_RATE_LIMIT.record_attempt(context, client_address)
+    email_attempt_id = EMAIL_RATE_LIMIT.record_attempt(context, request.email)
     code = f"{randbelow(1_000_000):06d}"
     context.session.merge(
         SignInChallenge(
@@ -65,13 +65,6 @@ def issue_code(
     )
     user = find_user(context, request.email)
     return IssuedCode(code, user.locale if user else request.locale, email_attempt_id)
-
-
-def refund_email_attempt(context: TransactionContext, issued_code: IssuedCode) -> None:
-    """Keep an SMTP outage from using up the address's requests."""
-    context.session.execute(
-        delete(RateLimitAttempt).where(RateLimitAttempt.id == issued_code.email_attempt_id)
-    )
 
 
 def verify_code(

@@ -11,7 +11,7 @@ from crewmark.checklists.schemas import (
     ChecklistUpdate,
 )
 from crewmark.context import RequestContext
-from crewmark.errors import ConflictError, NotFoundError, UnprocessableError
+from crewmark.errors import ConflictError, UnprocessableError
 from crewmark.idempotency import find_replayed_record
 from crewmark.members.access import require_manager
 from crewmark.orm import generate_id
@@ -65,9 +65,7 @@ def build_items(
 
 
 def require_checklist(context: RequestContext, checklist_id: str) -> Checklist:
-    checklist = context.session.get(Checklist, checklist_id)
-    if not checklist:
-        raise NotFoundError("Record")
+    checklist = context.require_record(Checklist, checklist_id)
     require_manager(context, checklist.location_id)
     return checklist
 

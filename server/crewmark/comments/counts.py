@@ -13,6 +13,9 @@ COMMENT_COUNT = func.coalesce(
     0,
 ).label("comment_count")
 
+# Which of the comments after a read marker are unread.
+IS_COUNTED_AS_UNREAD = (Comment.author_id != bindparam("reader_id")) & Comment.deleted_at.is_(None)
+
 READ_SEQUENCE = (
     select(ThreadParticipant.read_sequence)
     .where(
@@ -29,8 +32,7 @@ UNREAD_COMMENT_COUNT = (
     .where(
         Comment.task_id == TaskInstance.id,
         Comment.sequence > func.coalesce(READ_SEQUENCE, 0),
-        Comment.author_id != bindparam("reader_id"),
-        Comment.deleted_at.is_(None),
+        IS_COUNTED_AS_UNREAD,
     )
     .correlate(TaskInstance)
     .scalar_subquery()

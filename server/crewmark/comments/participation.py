@@ -2,6 +2,7 @@
 
 from sqlalchemy import bindparam, select, update
 
+from crewmark.comments.counts import IS_COUNTED_AS_UNREAD
 from crewmark.comments.models import Comment, ThreadParticipant
 from crewmark.context import RequestContext, TransactionContext
 from crewmark.errors import NotFoundError
@@ -21,8 +22,7 @@ UNREAD_QUERY = (
     .where(
         Comment.task_id == bindparam("task_id"),
         Comment.sequence > bindparam("read_sequence"),
-        Comment.author_id != bindparam("reader_id"),
-        Comment.deleted_at.is_(None),
+        IS_COUNTED_AS_UNREAD,
     )
     .limit(1)
 )

@@ -13,7 +13,7 @@ from crewmark.food_safety.schemas import (
     TempLogResponse,
 )
 from crewmark.pagination import Page
-from crewmark.schemas import Id
+from crewmark.schemas import Id, LocationIdQuery
 from crewmark.transactions import UserRunner
 
 router = APIRouter(tags=["food safety"])
@@ -21,7 +21,7 @@ router = APIRouter(tags=["food safety"])
 
 @router.get("/temperature-units")
 async def list_temperature_units(
-    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
+    location_id: LocationIdQuery, runner: UserRunner
 ) -> Page[TemperatureUnitResponse]:
     return await runner.read(units.list_units, location_id)
 

@@ -8,7 +8,7 @@ from sqlalchemy import select
 from crewmark.businesses.models import Module
 from crewmark.businesses.modules import require_module
 from crewmark.context import CurrentMember, RequestContext
-from crewmark.errors import NotFoundError, UnprocessableError
+from crewmark.errors import UnprocessableError
 from crewmark.food_safety.alerts import notify_temperature_failed
 from crewmark.food_safety.models import TempLog
 from crewmark.food_safety.schemas import (
@@ -65,9 +65,7 @@ def require_equipment(
     context: RequestContext, equipment_id: str
 ) -> tuple[Membership, CurrentMember]:
     """Return a piece of equipment, and the caller's membership at its location."""
-    equipment = context.session.get(Membership, equipment_id)
-    if not equipment:
-        raise NotFoundError("Record")
+    equipment = context.require_record(Membership, equipment_id)
     member = require_member(context, equipment.location_id)
     require_module(context, member.business_id, Module.TEMPERATURE_LOG)
     return equipment, member
@@ -108,9 +106,7 @@ def mark_mistake(
     context: RequestContext, log_id: str, request: TempLogMistakeRequest
 ) -> TempLogResponse:
     """A repeat changes nothing: the first reason stays on record."""
-    log = context.session.get(TempLog, log_id)
-    if not log:
-        raise NotFoundError("Record")
+    log = context.require_record(TempLog, log_id)
     manager = require_manager(context, log.location_id)
     if not log.mistake_reason:
         log.mistake_reason = request.reason

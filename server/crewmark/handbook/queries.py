@@ -19,6 +19,7 @@ from crewmark.handbook.schemas import (
 from crewmark.handbook.search import split_search_words
 from crewmark.members.access import require_member
 from crewmark.members.models import Membership
+from crewmark.members.names import get_display_names
 from crewmark.pagination import Page, fetch_newest_page
 from crewmark.translations.languages import describe_language
 
@@ -44,7 +45,6 @@ _VERSION_QUERY = (
     .where(ProcedureVersion.procedure_id == bindparam("procedure_id"))
     .order_by(ProcedureVersion.language)
 )
-_NAME_QUERY = select(Membership.display_name).where(Membership.id == bindparam("member_id"))
 
 
 def build_search_filter(words: list[str]) -> ColumnElement[bool]:
@@ -90,7 +90,7 @@ def list_procedures(context: RequestContext, query: ProcedureQuery) -> Page[Proc
 
 
 def get_editor_name(context: RequestContext, text: Procedure | ProcedureVersion) -> str:
-    return context.session.scalars(_NAME_QUERY, {"member_id": text.updated_by}).one()
+    return get_display_names(context, [text.updated_by])[text.updated_by]
 
 
 def get_text_fields(text: Procedure | ProcedureVersion, editor_name: str) -> dict[str, object]:

@@ -13,7 +13,7 @@ from crewmark.handbook.schemas import (
     ProcedureVersionSave,
 )
 from crewmark.pagination import Page
-from crewmark.schemas import Id, LanguageCode
+from crewmark.schemas import Id, LanguageCode, LocationIdQuery
 from crewmark.transactions import UserRunner
 from crewmark.translations.schemas import TranslationLanguage
 
@@ -66,6 +66,6 @@ async def delete_procedure_version(
 
 @router.get("/procedure-languages")
 async def list_procedure_languages(
-    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
+    location_id: LocationIdQuery, runner: UserRunner
 ) -> Page[TranslationLanguage]:
     return await runner.read(languages.list_writing_languages, location_id)

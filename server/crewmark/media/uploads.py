@@ -16,7 +16,7 @@ from crewmark.media.storage import write_files
 from crewmark.members.access import require_manager, require_member
 from crewmark.middleware import MEBIBYTE
 from crewmark.orm import generate_id
-from crewmark.transactions import TransactionRunner
+from crewmark.transactions import UserRunner
 
 MAX_FILE_BYTES = {
     MediaKind.PHOTO: 10 * MEBIBYTE,
@@ -55,7 +55,7 @@ def insert_media(
 
 
 async def store_upload(
-    runner: TransactionRunner[RequestContext], location_id: str, kind: MediaKind, file: UploadFile
+    runner: UserRunner, location_id: str, kind: MediaKind, file: UploadFile
 ) -> str:
     """Return the path of the stored file."""
     await runner.read(require_uploader, location_id, kind)

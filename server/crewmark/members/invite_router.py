@@ -1,7 +1,6 @@
-from typing import Annotated
+from fastapi import APIRouter, Request
 
-from fastapi import APIRouter, Query, Request
-
+from crewmark.auth.rate_limits import get_client_address
 from crewmark.integrations.mailer import MailUnavailableError
 from crewmark.members import invites, joining
 from crewmark.members.schemas import (
@@ -12,7 +11,7 @@ from crewmark.members.schemas import (
     MemberResponse,
 )
 from crewmark.pagination import Page
-from crewmark.schemas import Id
+from crewmark.schemas import Id, LocationIdQuery
 from crewmark.transactions import UserRunner
 
 router = APIRouter()
@@ -30,15 +29,13 @@ async def send_invite_email(runner: UserRunner, issued: invites.IssuedInvite) ->
 
 async def find_invite_id(runner: UserRunner, request: Request, code: str) -> str | None:
     """Look the code up in its own transaction, which the refusal of a wrong code cannot undo."""
-    client_address = request.client.host if request.client else ""
+    client_address = get_client_address(request)
     secret_key = runner.runtime.settings.secret_key
     return await runner.write(joining.find_invite_id, code, client_address, secret_key)
 
 
 @router.get("/invites")
-async def list_invites(
-    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
-) -> Page[InviteResponse]:
+async def list_invites(location_id: LocationIdQuery, runner: UserRunner) -> Page[InviteResponse]:
     return await runner.read(invites.list_invites, location_id, runner.runtime.settings.secret_key)
 
 

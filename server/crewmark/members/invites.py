@@ -4,15 +4,14 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from pydantic import SecretStr
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import func, select, update
 
-from crewmark.auth.models import RateLimitAttempt
-from crewmark.auth.rate_limits import RateLimit
+from crewmark.auth.rate_limits import RateLimit, refund_attempt
 from crewmark.auth.sign_in import find_user
 from crewmark.businesses.models import Business, Location
 from crewmark.businesses.plans import require_seat
 from crewmark.context import CurrentMember, RequestContext, TransactionContext
-from crewmark.errors import ConflictError, NotFoundError, UnprocessableError
+from crewmark.errors import ConflictError, UnprocessableError
 from crewmark.idempotency import find_replayed_record
 from crewmark.members.access import require_manager, require_role_authority
 from crewmark.members.emails import INVITE_SUBJECT, INVITE_TEXT
@@ -59,9 +58,7 @@ def require_pending(invite: Invite) -> None:
 
 
 def require_invite(context: RequestContext, invite_id: str) -> tuple[Invite, CurrentMember]:
-    invite = context.session.get(Invite, invite_id)
-    if not invite:
-        raise NotFoundError("Record")
+    invite = context.require_record(Invite, invite_id)
     return invite, require_role_authority(context, invite.location_id, invite.role)
 
 
@@ -95,10 +92,10 @@ def issue_invite(
     """Describe the invite, with its email if one is still to be sent."""
     if not invite.email or invite.email_sent or invite.status != InviteStatus.PENDING:
         return IssuedInvite(build_invite_response(invite, secret_key), None)
-    SENDER_RATE_LIMIT.check(context, context.user.id)
-    RECIPIENT_RATE_LIMIT.check(context, invite.email)
-    SENDER_RATE_LIMIT.record(context, context.user.id)
-    attempt_id = RECIPIENT_RATE_LIMIT.record(context, invite.email)
+    SENDER_RATE_LIMIT.require_attempt(context, context.user.id)
+    RECIPIENT_RATE_LIMIT.require_attempt(context, invite.email)
+    SENDER_RATE_LIMIT.record_attempt(context, context.user.id)
+    attempt_id = RECIPIENT_RATE_LIMIT.record_attempt(context, invite.email)
     invite.email_sent = True
     response = build_invite_response(invite, secret_key)
     location = context.session.get_one(Location, invite.location_id)
@@ -117,9 +114,7 @@ def issue_invite(
 def record_email_failure(context: TransactionContext, invite_id: str, email: InviteEmail) -> None:
     """Let a repeat of the request send the email, and refund the recipient's rate limit."""
     context.session.execute(update(Invite).where(Invite.id == invite_id).values(email_sent=False))
-    context.session.execute(
-        delete(RateLimitAttempt).where(RateLimitAttempt.id == email.recipient_attempt_id)
-    )
+    refund_attempt(context, email.recipient_attempt_id)
 
 
 def create_invite(

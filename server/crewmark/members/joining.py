@@ -25,13 +25,13 @@ def find_invite_id(
     context: RequestContext, code: str, client_address: str, secret_key: SecretStr
 ) -> str | None:
     """Look a code up. A wrong code returns None, so that its count is committed."""
-    USER_RATE_LIMIT.check(context, context.user.id)
-    ADDRESS_RATE_LIMIT.check(context, client_address)
+    USER_RATE_LIMIT.require_attempt(context, context.user.id)
+    ADDRESS_RATE_LIMIT.require_attempt(context, client_address)
     code_hash = hash_invite_code(code, secret_key)
     invite_id = context.session.scalar(select(Invite.id).where(Invite.code_hash == code_hash))
     if not invite_id:
-        USER_RATE_LIMIT.record(context, context.user.id)
-        ADDRESS_RATE_LIMIT.record(context, client_address)
+        USER_RATE_LIMIT.record_attempt(context, context.user.id)
+        ADDRESS_RATE_LIMIT.record_attempt(context, client_address)
     return invite_id
 
 

@@ -1,6 +1,4 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from crewmark.members import detail, machines, service
 from crewmark.members.invite_router import router as invite_router
@@ -12,16 +10,14 @@ from crewmark.members.schemas import (
     MemberUpdate,
 )
 from crewmark.pagination import Page
-from crewmark.schemas import Id
+from crewmark.schemas import Id, LocationIdQuery
 from crewmark.transactions import UserRunner
 
 router = APIRouter(tags=["members"])
 
 
 @router.get("/members")
-async def list_members(
-    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
-) -> Page[MemberResponse]:
+async def list_members(location_id: LocationIdQuery, runner: UserRunner) -> Page[MemberResponse]:
     return await runner.read(service.list_members, location_id)
 
 

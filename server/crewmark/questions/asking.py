@@ -17,7 +17,7 @@ from crewmark.questions.models import Question, QuestionStatus
 from crewmark.questions.schemas import QuestionCreate, QuestionResponse, Quotation, QuotationSource
 from crewmark.questions.service import get_question
 from crewmark.questions.translation_requests import request_translation
-from crewmark.transactions import TransactionRunner
+from crewmark.transactions import UserRunner
 from crewmark.translations.cache import TranslationJob
 from crewmark.translations.languages import BUILT_IN_LANGUAGES
 from crewmark.translations.segments import translate_formatted_texts
@@ -26,10 +26,8 @@ from crewmark.translations.segments import translate_formatted_texts
 QUESTION_TRANSLATION_TIMEOUT_SECONDS = 4
 ANSWER_TRANSLATION_TIMEOUT_SECONDS = 8
 
-Runner = TransactionRunner[RequestContext]
 
-
-async def ask_question(runner: Runner, body: QuestionCreate) -> QuestionResponse:
+async def ask_question(runner: UserRunner, body: QuestionCreate) -> QuestionResponse:
     snapshot, locale = await runner.read(_read_handbook_and_locale, body.location_id)
     finding = await to_thread.run_sync(find_answer, snapshot, body.text, locale)
     if runner.runtime.translator:
@@ -81,7 +79,7 @@ def _read_handbook_and_locale(
 
 
 async def _search_in_english(
-    runner: Runner, snapshot: HandbookSnapshot, text: str, language: str
+    runner: UserRunner, snapshot: HandbookSnapshot, text: str, language: str
 ) -> Finding:
     """Search with a translation of `text`, because the glossary lacks its `language`."""
     job = TranslationJob(snapshot.location_id, language, "en", QUESTION_TRANSLATION_TIMEOUT_SECONDS)
@@ -90,7 +88,7 @@ async def _search_in_english(
 
 
 async def _translate_quotation(
-    runner: Runner, location_id: str, quotation: Quotation, language: str
+    runner: UserRunner, location_id: str, quotation: Quotation, language: str
 ) -> Quotation:
     title, *markdowns = await translate_formatted_texts(
         runner,

@@ -13,8 +13,7 @@ from crewmark.questions.access import require_question
 from crewmark.questions.retrieval.language import detect_language
 from crewmark.questions.schemas import QuestionResponse
 from crewmark.questions.service import get_question
-
-MAX_TITLE_LENGTH = 200
+from crewmark.schemas import MAX_TITLE_LENGTH
 
 _GREETING = r"(?i:hi|hey|hello|labas|sveik\w+)[,!]?\s+"
 _INTRODUCTION = r"(?i:it['’]?s|this is|i['’]?m|čia)\s+"

@@ -12,7 +12,7 @@ from crewmark.questions.schemas import (
     QuestionResponse,
     TranslationRequestResponse,
 )
-from crewmark.schemas import Id
+from crewmark.schemas import Id, LocationIdQuery
 from crewmark.transactions import UserRunner
 
 router = APIRouter(tags=["questions"])
@@ -32,7 +32,7 @@ async def list_questions(
 
 @router.get("/questions/inbox-count")
 async def count_question_inbox(
-    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
+    location_id: LocationIdQuery, runner: UserRunner
 ) -> InboxCountResponse:
     return await runner.read(service.count_inbox, location_id)
 
@@ -61,6 +61,6 @@ async def save_reply_as_procedure(question_id: Id, runner: UserRunner) -> Questi
 
 @router.get("/translation-requests")
 async def list_translation_requests(
-    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
+    location_id: LocationIdQuery, runner: UserRunner
 ) -> Page[TranslationRequestResponse]:
     return await runner.read(translation_requests.list_translation_requests, location_id)

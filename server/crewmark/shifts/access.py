@@ -8,9 +8,7 @@ from crewmark.shifts.models import Shift
 
 
 def get_shift_and_caller(context: RequestContext, shift_id: str) -> tuple[Shift, CurrentMember]:
-    shift = context.session.get(Shift, shift_id)
-    if not shift:
-        raise NotFoundError("Record")
+    shift = context.require_record(Shift, shift_id)
     return shift, require_member(context, shift.location_id)
 
 

@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy import func, select
 
 from crewmark.context import CurrentMember, RequestContext
-from crewmark.errors import ConflictError, ForbiddenError, NotFoundError, UnprocessableError
+from crewmark.errors import ConflictError, ForbiddenError, UnprocessableError
 from crewmark.idempotency import IdConflictError, find_replayed_record
 from crewmark.members.access import require_manager
 from crewmark.members.models import MemberKind, Membership
@@ -74,9 +74,7 @@ def record_change(
 
 
 def create_manual_shift(context: RequestContext, request: ShiftCreate) -> ShiftResponse:
-    member = context.session.get(Membership, request.membership_id)
-    if not member:
-        raise NotFoundError("Record")
+    member = context.require_record(Membership, request.membership_id)
     editor = require_manager(context, member.location_id)
     if find_replayed_record(context, Shift, request.id):
         return ShiftResponse.model_validate(get_managed_shift(context, request.id)[0])

@@ -12,8 +12,14 @@ from crewmark.members.access import require_manager, require_member
 from crewmark.pagination import Page, PageQuery, fetch_newest_page
 from crewmark.shifts.access import can_review, get_shift_and_caller
 from crewmark.shifts.hours import HoursCategory, get_hours_category, get_worked_duration
-from crewmark.shifts.models import Shift, ShiftEvent, ShiftStatus
-from crewmark.shifts.presence import AUTO_CLOSE_AFTER, find_open_shift, get_shift_counts, is_expired
+from crewmark.shifts.models import Shift, ShiftEvent
+from crewmark.shifts.presence import (
+    AUTO_CLOSE_AFTER,
+    IS_ON_SHIFT,
+    find_open_shift,
+    get_shift_counts,
+    is_expired,
+)
 from crewmark.shifts.schemas import (
     AttendanceResponse,
     CurrentShiftResponse,
@@ -34,9 +40,7 @@ ATTENDANCE_QUERY = LOCATION_SHIFTS.where(
     Shift.business_day.between(bindparam("first_day"), bindparam("last_day"))
 )
 WEEK_QUERY = ATTENDANCE_QUERY.where(Shift.membership_id == bindparam("membership_id"))
-ON_SHIFT_QUERY = LOCATION_SHIFTS.where(
-    Shift.status == ShiftStatus.OPEN, Shift.clock_in_at > bindparam("earliest_clock_in_at")
-)
+ON_SHIFT_QUERY = LOCATION_SHIFTS.where(IS_ON_SHIFT)
 LATEST_REVIEW_QUERY = (
     LOCATION_SHIFTS.where(Shift.needs_review).order_by(Shift.clock_in_at.desc()).limit(1)
 )

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from crewmark.pagination import Page
-from crewmark.schemas import Id
+from crewmark.schemas import Id, LocationIdQuery
 from crewmark.shifts import clock, editing, queries
 from crewmark.shifts.schemas import (
     AttendanceResponse,
@@ -39,7 +39,7 @@ async def clock_out(body: ClockOutRequest, runner: UserRunner) -> ShiftResponse:
 
 @router.get("/current")
 async def get_current_shift(
-    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
+    location_id: LocationIdQuery, runner: UserRunner
 ) -> CurrentShiftResponse:
     return await runner.read(queries.get_current_shift, location_id)
 

@@ -95,7 +95,11 @@ def catch_up_template(
 
 
 def apply_template(
-    context: TransactionContext, template: TaskTemplate, calendar: BusinessCalendar
+    context: TransactionContext,
+    template: TaskTemplate,
+    calendar: BusinessCalendar,
+    *,
+    is_due_time_changed: bool = False,
 ) -> None:
     """Apply a new or edited template to its open instances that are not yet due."""
     today = calendar.get_business_day(context.now)
@@ -108,7 +112,11 @@ def apply_template(
     )
     for task in editable_tasks.all():
         if is_scheduled_on(template, task.business_day):
+            previous_due_at = task.due_at
             copy_template(context, template, calendar, task)
+            # A new time zone or day start must not turn a pending check into a missed one.
+            if task.due_at < context.now and not is_due_time_changed:
+                task.due_at = previous_due_at
         else:
             mark_skipped(context, task, SkipSource.SCHEDULE)
     generate_instances(context, template, calendar, today)

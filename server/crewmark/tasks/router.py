@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query
 
 from crewmark.errors import ConflictError
 from crewmark.pagination import Page
-from crewmark.schemas import Id
+from crewmark.schemas import Id, LocationIdQuery
 from crewmark.tasks import completion, overdue, proof, queries, supervision
 from crewmark.tasks.schemas import (
     ItemCheckRequest,
@@ -34,7 +34,7 @@ async def list_tasks(
 
 @router.get("/tasks/overdue-groups")
 async def list_overdue_task_groups(
-    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
+    location_id: LocationIdQuery, runner: UserRunner
 ) -> OverdueGroupsResponse:
     return await runner.read(overdue.list_overdue_groups, location_id)
 

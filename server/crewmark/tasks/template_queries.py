@@ -6,7 +6,6 @@ from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from crewmark.businesses.models import Location
 from crewmark.context import CurrentMember, RequestContext, TransactionContext
-from crewmark.errors import NotFoundError
 from crewmark.members.access import require_manager
 from crewmark.members.models import Membership
 from crewmark.members.roster import list_roster
@@ -68,9 +67,7 @@ def require_template(
     context: RequestContext, template_id: str
 ) -> tuple[TaskTemplate, CurrentMember]:
     """Return a template that the caller manages, and the caller's membership at its location."""
-    template = context.session.get(TaskTemplate, template_id)
-    if not template:
-        raise NotFoundError("Record")
+    template = context.require_record(TaskTemplate, template_id)
     return template, require_manager(context, template.location_id)
 
 

@@ -154,8 +154,10 @@ def update_template(
     # Days that the job has yet to generate belong to the schedule before this edit.
     catch_up_template(context, template, manager.calendar)
     previous_assignee = (template.assignee_id, template.assignee_role_key)
+    previous_due_time = template.due_time
     set_fields(context, manager, template, request)
-    apply_template(context, template, manager.calendar)
+    is_due_time_changed = template.due_time != previous_due_time
+    apply_template(context, template, manager.calendar, is_due_time_changed=is_due_time_changed)
     is_reassigned = (template.assignee_id, template.assignee_role_key) != previous_assignee
     if is_reassigned and not template.archived:
         notify_assignees(context, manager, template)

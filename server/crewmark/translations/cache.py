@@ -7,11 +7,11 @@ import anyio
 import structlog
 from sqlalchemy import select
 
-from crewmark.context import RequestContext, TransactionContext
+from crewmark.context import TransactionContext
 from crewmark.errors import UnavailableError, UnprocessableError
 from crewmark.integrations.translator import Translator, TranslatorError
 from crewmark.runtime import Runtime
-from crewmark.transactions import TransactionRunner
+from crewmark.transactions import UserRunner
 from crewmark.translations.models import CachedTranslation
 
 BATCH_SIZE = 25
@@ -46,7 +46,7 @@ def report_engine_failure(error: Exception) -> UnavailableError:
 
 
 async def translate_texts(
-    runner: TransactionRunner[RequestContext], job: TranslationJob, texts: list[str]
+    runner: UserRunner, job: TranslationJob, texts: list[str]
 ) -> dict[str, str]:
     """Return the translation of each of `texts`. A text without letters stays as it is."""
     translator = require_translator(runner.runtime)

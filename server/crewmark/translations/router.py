@@ -1,9 +1,7 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query
+from fastapi import APIRouter
 
 from crewmark.pagination import Page
-from crewmark.schemas import Id
+from crewmark.schemas import LocationIdQuery
 from crewmark.transactions import UserRunner
 from crewmark.translations import service
 from crewmark.translations.schemas import (
@@ -25,7 +23,7 @@ async def get_translation_settings(runner: UserRunner) -> TranslationSettingsRes
 
 @router.get("/translations/languages")
 async def list_translation_languages(
-    location_id: Annotated[Id, Query(alias="locationId")], runner: UserRunner
+    location_id: LocationIdQuery, runner: UserRunner
 ) -> Page[TranslationLanguage]:
     return await service.list_engine_languages(runner, location_id)
 

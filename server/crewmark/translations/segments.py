@@ -3,8 +3,7 @@
 import re
 from collections.abc import Callable
 
-from crewmark.context import RequestContext
-from crewmark.transactions import TransactionRunner
+from crewmark.transactions import UserRunner
 from crewmark.translations.cache import TranslationJob, translate_texts
 
 # Indentation, quotation marks, and the marker of a heading, list item or check box.
@@ -33,7 +32,7 @@ def _replace_cell(cell: str, replace: Callable[[str], str]) -> str:
 
 
 async def translate_formatted_texts(
-    runner: TransactionRunner[RequestContext], job: TranslationJob, texts: list[str]
+    runner: UserRunner, job: TranslationJob, texts: list[str]
 ) -> list[str]:
     """Translate Markdown or plain `texts`, keeping lines, list markers and tables."""
     segments: list[str] = []

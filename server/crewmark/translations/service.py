@@ -1,9 +1,8 @@
 """Each function here runs several transactions, with the engine calls between them."""
 
-from crewmark.context import RequestContext
 from crewmark.integrations.translator import TranslatorError
 from crewmark.pagination import Page
-from crewmark.transactions import TransactionRunner
+from crewmark.transactions import UserRunner
 from crewmark.translations.cache import (
     TranslationJob,
     report_engine_failure,
@@ -29,10 +28,8 @@ from crewmark.translations.schemas import (
 )
 from crewmark.translations.segments import translate_formatted_texts
 
-Runner = TransactionRunner[RequestContext]
 
-
-async def get_settings(runner: Runner) -> TranslationSettingsResponse:
+async def get_settings(runner: UserRunner) -> TranslationSettingsResponse:
     codes = await runner.read(list_user_languages)
     return TranslationSettingsResponse(
         is_available=runner.runtime.translator is not None,
@@ -40,7 +37,7 @@ async def get_settings(runner: Runner) -> TranslationSettingsResponse:
     )
 
 
-async def list_engine_languages(runner: Runner, location_id: str) -> Page[TranslationLanguage]:
+async def list_engine_languages(runner: UserRunner, location_id: str) -> Page[TranslationLanguage]:
     """Return the languages that a location can add to its `translateTo`."""
     current_codes = await runner.read(list_location_languages, location_id)
     try:
@@ -53,7 +50,7 @@ async def list_engine_languages(runner: Runner, location_id: str) -> Page[Transl
 
 
 async def translate_record(
-    runner: Runner, body: RecordTranslationCreate
+    runner: UserRunner, body: RecordTranslationCreate
 ) -> RecordTranslationResponse:
     record = await runner.read(load_source_record, body)
     title, text, *item_texts = await translate_formatted_texts(
@@ -70,7 +67,7 @@ async def translate_record(
 
 
 async def translate_interface(
-    runner: Runner, body: InterfaceTranslationCreate
+    runner: UserRunner, body: InterfaceTranslationCreate
 ) -> InterfaceTranslationResponse:
     location_id = await runner.read(
         lambda context: find_offering_location(

@@ -54,10 +54,23 @@ def run_smtp_listener():
     return run_listener(listener)
 
 
+def parse_body(content_type, content):
+    """Return a JSON body's value, or a multipart form's fields as bytes."""
+    if not content_type.startswith("multipart/"):
+        return json.loads(content) if content else None
+    form = message_from_bytes(f"Content-Type: {content_type}\n\n".encode() + content)
+    return {
+        part.get_param("name", header="content-disposition"): part.get_payload(decode=True)
+        for part in form.get_payload()
+    }
+
+
 class JsonHandler(BaseHTTPRequestHandler):
     def respond(self):
         content = self.rfile.read(int(self.headers.get("Content-Length", 0)))
-        self.server.requests.append((self.path, json.loads(content) if content else None))
+        request_body = parse_body(self.headers.get("Content-Type", ""), content)
+        self.server.requests.append((self.path, request_body))
+        self.server.last_headers = self.headers
         wait_until_responsive(self.server)
         status, body = self.server.response
         self.send_response(status)

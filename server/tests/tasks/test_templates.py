@@ -171,3 +171,15 @@ def test_reassigning_an_overdue_one_off_announces_no_task(site, staff, clock):
     clock.advance(hours=8)
     edit_template(site, template, assigneeId=staff.membership_id)
     assert (list_tasks(staff, site), list_notifications(staff)) == ([], [])
+
+
+def test_an_earlier_day_start_makes_no_pending_task_overdue(site, staff):
+    template = create_template(site, dueTime="03:30", recurrence=DAILY)
+    read_json(site.owner.patch(f"/locations/{site.location_id}", json={"dayStartHour": 0}))
+    edit_template(site, template, title="Bake the bread", dueTime="03:30")
+    assert [task["status"] for task in list_tasks(staff, site)] == ["open"]
+
+
+def test_a_due_time_that_has_passed_makes_todays_task_overdue(site, staff):
+    edit_template(site, create_template(site), dueTime="07:00")
+    assert [task["status"] for task in list_tasks(staff, site)] == ["overdue"]

@@ -19,11 +19,11 @@ from crewmark.handbook.documents.pdf_layout import build_pdf_blocks
 from crewmark.handbook.documents.pdf_pages import PdfPage, count_pdf_pages, read_pdf_pages
 from crewmark.handbook.documents.text_reader import parse_plain_text, read_text
 from crewmark.integrations.transcriber import ProgressCallback
+from crewmark.schemas import MAX_TITLE_LENGTH
 from crewmark.workers import run_in_worker
 
 # A worker is released between batches, so that a long PDF shares it with other imports.
 PAGE_BATCH_SIZE = 10
-MAX_TITLE_LENGTH = 200
 
 _HEADING = re.compile(r"^(#{1,6}) +(.+)$", re.MULTILINE)
 # PostgreSQL cannot store NUL, and no database stores a lone surrogate.
