@@ -6,7 +6,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ErrorBoundary } from "@/components/ui/ErrorBoundary";
 import { ToastProvider } from "@/components/ui/ToastProvider";
-import { AdaptersProvider } from "@/lib/adapters/context";
+import { AdaptersContext } from "@/lib/adapters/context";
 import type { Adapters } from "@/lib/adapters/types";
 
 import { SessionGate } from "./SessionGate";
@@ -15,7 +15,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ adapters }: { adapters: Adapters }) {
   return (
-    <AdaptersProvider adapters={adapters}>
+    <AdaptersContext value={adapters}>
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
@@ -29,6 +29,6 @@ export function App({ adapters }: { adapters: Adapters }) {
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </AdaptersProvider>
+    </AdaptersContext>
   );
 }

@@ -7,12 +7,12 @@ import { useStore } from "zustand";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { useToast } from "@/components/ui/ToastProvider";
-import { commentWrites } from "@/hooks/comments/queued-writes";
-import { foodSafetyWrites } from "@/hooks/food-safety/queued-writes";
+import { commentWrite } from "@/hooks/comments/queued-writes";
+import { logTemperatureWrite } from "@/hooks/food-safety/queued-writes";
 import { useInviteLink } from "@/hooks/session/use-invite-link";
 import { SessionContext, UserScopeContext } from "@/hooks/session/use-session";
 import { useSessionLifecycle } from "@/hooks/session/use-session-lifecycle";
-import { taskWrites } from "@/hooks/tasks/queued-writes";
+import { taskWrite } from "@/hooks/tasks/queued-writes";
 import { useAdapters } from "@/lib/adapters/context";
 import { fontAssets } from "@/lib/fonts";
 import { describeError } from "@/lib/i18n";
@@ -22,7 +22,7 @@ import { createSession } from "@/lib/session/session";
 import { SignInScreen } from "./screens/auth/SignInScreen";
 import { SignedInApp } from "./SignedInApp";
 
-const QUEUED_WRITES = [...commentWrites, ...taskWrites, ...foodSafetyWrites];
+const QUEUED_WRITES = [commentWrite, taskWrite, logTemperatureWrite];
 
 /** Keeps the splash screen until the stored session is read, then shows sign-in or the app. */
 export function SessionGate() {

@@ -10,7 +10,7 @@ export function useSheetSubmission(onClose: () => void, onDone: (() => void) | u
   const [isSubmitting, setIsSubmitting] = useState(false);
   const [errorText, setErrorText] = useState<string>();
 
-  async function submit(request: (() => unknown) | undefined) {
+  async function submitRequest(request: (() => unknown) | undefined) {
     setErrorText(undefined);
     setIsSubmitting(true);
     try {
@@ -34,5 +34,5 @@ export function useSheetSubmission(onClose: () => void, onDone: (() => void) | u
     },
   };
 
-  return { submit, isSubmitting, errorText, sheetProps };
+  return { submitRequest, isSubmitting, errorText, sheetProps };
 }

@@ -1,6 +1,6 @@
 import type { Coordinates } from "./adapters/types";
 
-export const MAX_COORDINATES_LENGTH = 100;
+const MAX_COORDINATES_LENGTH = 100;
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
 // The groups are the sign, degrees, minutes and seconds.

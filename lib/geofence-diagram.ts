@@ -7,7 +7,7 @@ const MIN_ZONE_RADIUS = 34;
 const MIN_HALO_RADIUS = 17;
 
 export type Point = { x: number; y: number };
-export type Size = { width: number; height: number };
+type Size = { width: number; height: number };
 
 export type DiagramLayout = {
   center: Point;
@@ -39,7 +39,7 @@ export function getDiagramLayout(
   const fittingDistances = axes.map(({ length, share }) => (length - zoneRadius) / share);
   const distance = Math.min(distanceInRadii * zoneRadius, ...fittingDistances);
 
-  // The zone moves away from the position by half of what the position sticks out.
+  // The zone moves away from the position by half of the position's distance beyond its edge.
   function getCenterOffset(component: number) {
     return (-Math.sign(component) * Math.max(distance * Math.abs(component) - zoneRadius, 0)) / 2;
   }

@@ -1,4 +1,4 @@
-/** The clock-in rule. The server applies the same rule and has the last word. */
+/** The clock-in rule. The server applies the same rule and is authoritative. */
 
 import type { Coordinates } from "./adapters/types";
 
@@ -27,7 +27,7 @@ function toRadians(degrees: number): number {
 }
 
 /** Returns the great-circle distance by the haversine formula. */
-export function getDistanceM(start: Coordinates, end: Coordinates): number {
+function getDistanceM(start: Coordinates, end: Coordinates): number {
   const haversine =
     Math.sin(toRadians(end.lat - start.lat) / 2) ** 2 +
     Math.cos(toRadians(start.lat)) *

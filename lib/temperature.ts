@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { formatNumber } from "@/lib/format";
+import { formatNumber, MINUS_SIGN } from "@/lib/format";
 import { i18n } from "@/lib/i18n";
 
 export type TemperatureLimits = { minC: number; maxC: number };
@@ -11,8 +11,6 @@ export const TEMPERATURE_PRESETS = {
   fridge: { minC: 0, maxC: 5 },
   freezer: { minC: -25, maxC: -18 },
 } satisfies Record<string, TemperatureLimits>;
-
-export const MINUS_SIGN = "−";
 
 const LEADING_MINUS_PATTERN = /^\s*[-−–][-−–\s]*/;
 const TEMPERATURE_PATTERN = /^([−+]?)(\d+[.,]?\d{0,2}|[.,]\d{1,2})\s*(?:°\s*C?)?$/i;

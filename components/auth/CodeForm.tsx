@@ -19,7 +19,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
   const [code, setCode] = useState("");
   const verifyCode = useVerifyCode(email);
   const requestCode = useRequestCode();
-  const { remainingSeconds, restart } = useCountdown(RESEND_DELAY_SECONDS);
+  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
@@ -41,7 +41,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
   function resendCode() {
     requestCode.mutate(email, {
       onSuccess() {
-        restart();
+        restartCountdown();
         changeCode("");
         toast.success(t("auth.code.resent"));
       },

@@ -22,7 +22,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
     defaultValues: { email: initialEmail },
     resolver: zodResolver(z.object({ email: createEmailSchema() })),
   });
-  const submit = handleSubmit(({ email }) =>
+  const submitForm = handleSubmit(({ email }) =>
     requestCode.mutate(email, {
       onSuccess: () => onCodeSent(email),
       onError: (error) => setError("email", { message: describeSignInError(error) }),
@@ -44,9 +44,9 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <Button label={t("auth.sendCode")} loading={requestCode.isPending} onPress={submit} />
+      <Button label={t("auth.sendCode")} loading={requestCode.isPending} onPress={submitForm} />
       <Text variant="metadata" tone="secondary" align="center">
         {t("auth.noPassword")}
       </Text>

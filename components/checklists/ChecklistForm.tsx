@@ -39,7 +39,7 @@ export function ChecklistForm({ checklist, onSaved }: ChecklistFormProps) {
   const { discardSheet, allowLeave } = useDiscardGuard(form.isDirty);
   const taskTitles = formatNameList(checklist?.taskTitles ?? [], i18n.language);
 
-  const save = form.handleSubmit((fields) =>
+  const submitForm = form.handleSubmit((fields) =>
     saveChecklist.mutate(fields, {
       onSuccess({ id }) {
         toast.success(t("checklists.editor.saved"));
@@ -64,7 +64,7 @@ export function ChecklistForm({ checklist, onSaved }: ChecklistFormProps) {
         <Button
           label={t("checklists.editor.save")}
           loading={saveChecklist.isPending}
-          onPress={save}
+          onPress={submitForm}
         />
       }
     >

@@ -8,6 +8,7 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { useUnfinishedTasks } from "@/hooks/tasks/use-day-tasks";
 import { useNow } from "@/hooks/use-now";
 import { formatTime } from "@/lib/format";
+import { getTaskStatus } from "@/lib/tasks/rules";
 
 export function UnfinishedTasks() {
   const { t } = useTranslation();
@@ -21,8 +22,9 @@ export function UnfinishedTasks() {
     <>
       <SectionHeader title={t("clock.out.unfinishedTasks")} detail={String(tasks.length)} />
       <RowGroup>
-        {tasks.map(({ id, title, dueAt }) => {
-          const isOverdue = Date.parse(dueAt) < now;
+        {tasks.map((task) => {
+          const { id, title, dueAt } = task;
+          const isOverdue = getTaskStatus(task, now) === "overdue";
           return (
             <ListRow
               key={id}

@@ -10,10 +10,11 @@ import {
   listCommentActions,
   type ThreadPermissions,
 } from "@/lib/comments/actions";
-import { type CommentRowData, type DisplayComment, isDeliveredLate } from "@/lib/comments/timeline";
+import type { CommentRowData, DisplayComment } from "@/lib/comments/timeline";
 import type { ReactionKind } from "@/lib/comments/types";
 import { formatNameList, formatRelativeDateTime, formatTime, getFirstName } from "@/lib/format";
 import type { PhotoSource } from "@/lib/media/types";
+import { isDeliveredLate } from "@/lib/offline-queue/late-delivery";
 import { colors, spacing, tones } from "@/lib/theme";
 
 import { ACTION_APPEARANCES } from "./appearance";

@@ -34,21 +34,21 @@ export function DraftComposer(props: DraftComposerProps) {
   const { getDraft, updateDraft } = useDraftStore();
   const draft = useDraft(taskId);
   const sendDraft = useSendDraft(taskId, onSend);
-  const update = (changes: Partial<CommentDraft>) => updateDraft(taskId, changes);
+  const changeDraft = (changes: Partial<CommentDraft>) => updateDraft(taskId, changes);
 
   const remainingPhotoCount = MAX_PHOTO_COUNT - draft.photos.length;
   const { choosePhotoSource, photoPickerSheet } = usePhotoPicker({
     pickerId: `comment ${taskId}`,
     maxCount: remainingPhotoCount,
     onPhotos: (photos) =>
-      update({ photos: [...getDraft(taskId).photos, ...photos].slice(0, MAX_PHOTO_COUNT) }),
+      changeDraft({ photos: [...getDraft(taskId).photos, ...photos].slice(0, MAX_PHOTO_COUNT) }),
   });
   const addPhoto = () =>
     remainingPhotoCount > 0
       ? choosePhotoSource()
       : toast.info(t("comments.composer.photoLimit", { limit: MAX_PHOTO_COUNT }));
   const removePhoto = (photo: LocalPhoto) => {
-    update({ photos: draft.photos.filter(({ path }) => path !== photo.path) });
+    changeDraft({ photos: draft.photos.filter(({ path }) => path !== photo.path) });
     void files.delete(photo);
   };
 
@@ -57,7 +57,7 @@ export function DraftComposer(props: DraftComposerProps) {
       {...composerProps}
       mode="send"
       draft={draft}
-      onChange={update}
+      onChange={changeDraft}
       onSubmit={() => void sendDraft(taskTitle, props.suggestions)}
       leading={
         <IconButton
@@ -74,7 +74,7 @@ export function DraftComposer(props: DraftComposerProps) {
             icon="bookmark"
             label={t("comments.handover.toggle")}
             selected={draft.pinToNextInstance}
-            onPress={() => update({ pinToNextInstance: !draft.pinToNextInstance })}
+            onPress={() => changeDraft({ pinToNextInstance: !draft.pinToNextInstance })}
           />
         )
       }
@@ -83,7 +83,7 @@ export function DraftComposer(props: DraftComposerProps) {
         <ComposerBanner
           icon="corner-up-left"
           cancelLabel={t("comments.composer.cancelReply")}
-          onCancel={() => update({ replyTo: null })}
+          onCancel={() => changeDraft({ replyTo: null })}
         >
           <QuoteText quote={draft.replyTo} prefix={t("comments.composer.replyingTo")} />
         </ComposerBanner>

@@ -37,7 +37,7 @@ export function EditComposer({ scope, comment, suggestions, onClose }: EditCompo
   const text = draft.text.trim();
   const { discardSheet } = useDiscardGuard(text !== comment.text);
 
-  const save = () => {
+  const saveComment = () => {
     const mentionFields = resolveMentions(text, [...draft.mentions, ...suggestions]);
     updateComment.mutate({ id: comment.id, text, ...mentionFields }, { onSuccess: onClose });
   };
@@ -51,7 +51,7 @@ export function EditComposer({ scope, comment, suggestions, onClose }: EditCompo
       suggestions={suggestions}
       isSubmitting={updateComment.isPending}
       onChange={(changes) => setDraft((previous) => ({ ...previous, ...changes }))}
-      onSubmit={save}
+      onSubmit={saveComment}
     >
       <ComposerBanner
         icon="edit-2"

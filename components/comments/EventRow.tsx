@@ -6,9 +6,9 @@ import { StyleSheet, View } from "react-native";
 import { PhotoGrid } from "@/components/media/PhotoGrid";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { isDeliveredLate } from "@/lib/comments/timeline";
 import type { TimelineEvent } from "@/lib/comments/types";
 import { formatRelativeDateTime, formatTime, getFirstName } from "@/lib/format";
+import { isDeliveredLate } from "@/lib/offline-queue/late-delivery";
 import { spacing } from "@/lib/theme";
 
 import { AVATAR_WIDTH } from "./appearance";

@@ -15,7 +15,7 @@ type MentionSuggestionsProps = {
 export function MentionSuggestions({ suggestions, onSelect }: MentionSuggestionsProps) {
   const { t } = useTranslation();
 
-  const describe = ({ kind, people: [person], people }: MentionSuggestion) => {
+  const describeSuggestion = ({ kind, people: [person], people }: MentionSuggestion) => {
     if (kind !== "person" || !person) return t("comments.people", { count: people.length });
     const hasTags = person.role === "staff" && person.roleTags.length > 0;
     return hasTags ? person.roleTags.join(", ") : t(`common.roles.${person.role}`);
@@ -34,7 +34,7 @@ export function MentionSuggestions({ suggestions, onSelect }: MentionSuggestions
           <ListRow
             key={`${kind} ${value}`}
             title={name}
-            subtitle={describe(suggestion)}
+            subtitle={describeSuggestion(suggestion)}
             leading={<Avatar name={name} icon={kind === "person" ? undefined : "users"} />}
             trailing={
               isOnShift ? <Badge tone="success" label={t("comments.onShift")} /> : undefined

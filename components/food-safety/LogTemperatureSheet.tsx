@@ -3,24 +3,17 @@ import { useRef } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, type TextInput } from "react-native";
-import { z } from "zod";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Sheet, type SheetProps } from "@/components/ui/Sheet";
-import { MAX_NOTE_LENGTH, type TemperatureUnit } from "@/lib/food-safety/readings";
+import { createReadingSchema, getVerdict, type ReadingInput } from "@/lib/food-safety/reading-form";
+import type { TemperatureUnit } from "@/lib/food-safety/readings";
+import { MINUS_SIGN } from "@/lib/format";
 import { i18n } from "@/lib/i18n";
-import {
-  formatLimits,
-  isWithinLimits,
-  MINUS_SIGN,
-  parseTemperature,
-  type TemperatureLimits,
-  temperatureSchema,
-} from "@/lib/temperature";
-import { createOptionalTextSchema } from "@/lib/text-schema";
+import { formatLimits, parseTemperature } from "@/lib/temperature";
 import { sizes, spacing } from "@/lib/theme";
 
 import { TemperatureField } from "./TemperatureField";
@@ -34,28 +27,11 @@ const VERDICTS = {
   tooCold: { tone: "danger", icon: "alert-triangle" },
 } as const;
 
-export type ReadingInput = { valueC: number; note: string };
-
 type LogTemperatureSheetProps = Pick<SheetProps, "visible" | "onClose"> & {
   unit: TemperatureUnit;
   /** Resolves to whether the reading was stored. */
   onSave: (input: ReadingInput) => Promise<boolean>;
 };
-
-function createReadingSchema(limits: TemperatureLimits) {
-  return z
-    .object({ valueC: temperatureSchema, note: createOptionalTextSchema(MAX_NOTE_LENGTH) })
-    .refine(({ valueC, note }) => note !== "" || isWithinLimits(valueC, limits), {
-      path: ["note"],
-      error: () => i18n.t("foodSafety.log.actionRequired"),
-    });
-}
-
-function getVerdict(valueC: number | null, limits: TemperatureLimits): keyof typeof VERDICTS {
-  if (valueC === null) return "blank";
-  if (isWithinLimits(valueC, limits)) return "pass";
-  return valueC > limits.maxC ? "tooWarm" : "tooCold";
-}
 
 export function LogTemperatureSheet({ unit, onSave, ...sheetProps }: LogTemperatureSheetProps) {
   const { t } = useTranslation();
@@ -69,7 +45,7 @@ export function LogTemperatureSheet({ unit, onSave, ...sheetProps }: LogTemperat
   const verdict = getVerdict(parseTemperature(field.value), unit);
   const isFail = VERDICTS[verdict].tone === "danger";
 
-  const save = handleSubmit(async (input) => {
+  const submitForm = handleSubmit(async (input) => {
     if (await onSave(input)) reset();
   });
 
@@ -87,7 +63,7 @@ export function LogTemperatureSheet({ unit, onSave, ...sheetProps }: LogTemperat
         <Button
           label={t(isFail ? "foodSafety.log.saveAndNotify" : "foodSafety.log.save")}
           loading={formState.isSubmitting}
-          onPress={save}
+          onPress={submitForm}
         />
       }
     >

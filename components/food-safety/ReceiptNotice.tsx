@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { IconText } from "@/components/ui/IconText";
-import { isDeliveredLate } from "@/lib/comments/timeline";
 import { formatDateTime } from "@/lib/format";
+import { isDeliveredLate } from "@/lib/offline-queue/late-delivery";
 
 type ReceiptNoticeProps = {
   occurredAt: string | null;

@@ -3,7 +3,8 @@ import { Pressable, StyleSheet } from "react-native";
 
 import { Text } from "@/components/ui/Text";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
-import { MINUS_SIGN, normalizeSign, toggleSign } from "@/lib/temperature";
+import { MINUS_SIGN } from "@/lib/format";
+import { normalizeSign, toggleSign } from "@/lib/temperature";
 import { colors, opacity, radius, sizes, spacing, typography } from "@/lib/theme";
 
 const MAX_TEXT_LENGTH = 12;

@@ -8,14 +8,14 @@ import { OptionSheet } from "@/components/ui/OptionSheet";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Text } from "@/components/ui/Text";
 import { formatHour } from "@/lib/format";
-import { LANGUAGE_NAMES, LANGUAGES } from "@/lib/i18n";
+import { BUILT_IN_LANGUAGES, findLanguageName } from "@/lib/i18n/languages";
 import type { LocationFormValues } from "@/lib/location-form";
 
 const HOUR_OPTIONS = Array.from({ length: 24 }, (_, hour) => ({
   value: String(hour),
   label: formatHour(hour),
 }));
-const LANGUAGE_OPTIONS = LANGUAGES.map((code) => ({ value: code, label: LANGUAGE_NAMES[code] }));
+const LANGUAGE_OPTIONS = BUILT_IN_LANGUAGES.map(({ code, name }) => ({ value: code, label: name }));
 
 export function DayAndLanguageFields({ control }: { control: Control<LocationFormValues> }) {
   const { t } = useTranslation();
@@ -24,7 +24,6 @@ export function DayAndLanguageFields({ control }: { control: Control<LocationFor
   const language = useController({ control, name: "language" }).field;
   const [visibleSheet, setVisibleSheet] = useState<"dayStart" | "language" | null>(null);
   const closeSheet = () => setVisibleSheet(null);
-  const languageOption = LANGUAGE_OPTIONS.find(({ value }) => value === language.value);
 
   return (
     <>
@@ -32,7 +31,7 @@ export function DayAndLanguageFields({ control }: { control: Control<LocationFor
         <ListRow
           icon="message-circle"
           title={t("geofence.language")}
-          value={languageOption?.label ?? language.value}
+          value={findLanguageName(BUILT_IN_LANGUAGES, language.value)}
           onPress={() => setVisibleSheet("language")}
         />
         <TimezoneRow value={timezone.value} onChange={timezone.onChange} />

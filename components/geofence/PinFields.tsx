@@ -23,7 +23,7 @@ export function PinFields({ control }: { control: Control<LocationFormValues> })
   const radiusM = useWatch({ control, name: "radiusM" });
   const [fix, setFix] = useState<PinFix | null>(null);
   const movePin = (pin: Coordinates) => field.onChange(formatCoordinates(pin));
-  const { locate, isLocating, failure } = usePinLocator((newFix) => {
+  const { startLocating, isLocating, failure } = usePinLocator((newFix) => {
     setFix(newFix);
     movePin(newFix);
   });
@@ -55,7 +55,7 @@ export function PinFields({ control }: { control: Control<LocationFormValues> })
         icon="crosshair"
         label={t("geofence.useMyPosition")}
         loading={isLocating}
-        onPress={locate}
+        onPress={startLocating}
       />
       {failure && (
         <Banner

@@ -46,7 +46,7 @@ function renderSpan(token: MarkdownToken, depth: number): ReactNode {
       return null;
     case "br":
       return "\n";
-    // An image is never fetched: its description takes its place.
+    // An image is never fetched: its description is rendered instead.
     case "image":
     case "escape":
     case "text":

@@ -11,7 +11,6 @@ import {
   useSetProcedureStatus,
 } from "@/hooks/handbook/use-procedure-mutations";
 import type { Procedure } from "@/lib/handbook/procedures";
-import { describeError } from "@/lib/i18n";
 
 /** The manager's header button, with Unpublish and Delete. */
 export function ProcedureMenu({ procedure }: { procedure: Procedure }) {
@@ -30,7 +29,7 @@ export function ProcedureMenu({ procedure }: { procedure: Procedure }) {
     onPress: () =>
       setStatus.mutate("draft", {
         onSuccess: () => toast.success(t("handbook.reader.unpublished")),
-        onError: (error) => toast.error(describeError(error)),
+        onError: toast.reportError,
       }),
   };
   const deleteAction: SheetAction = {

@@ -9,7 +9,6 @@ import {
   type PendingLanguage,
   type Procedure,
 } from "@/lib/handbook/procedures";
-import { describeError } from "@/lib/i18n";
 
 import { ButtonRow } from "./ButtonRow";
 import { VersionOfferSheet } from "./VersionOfferSheet";
@@ -31,7 +30,7 @@ export function ReaderActions({ procedure }: { procedure: Procedure }) {
         if (languages.length === 0) toast.success(t("handbook.published"));
         setOfferedLanguages(languages);
       },
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     });
 
   return (

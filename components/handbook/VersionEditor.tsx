@@ -13,7 +13,6 @@ import { useVersionMutations } from "@/hooks/handbook/use-procedure-mutations";
 import { useWritingLanguages } from "@/hooks/handbook/use-procedures";
 import { useTranslationLanguages } from "@/hooks/translation/use-translation-languages";
 import type { Procedure } from "@/lib/handbook/procedures";
-import { describeError } from "@/lib/i18n";
 
 import { ButtonRow } from "./ButtonRow";
 import { EditorLayout } from "./EditorLayout";
@@ -48,7 +47,7 @@ export function VersionEditor({ procedure, language }: { procedure: Procedure; l
         editor.changeDraft({ title: result.title ?? title, bodyMarkdown: result.text });
         toast.info(t("handbook.versions.checkTranslation"));
       },
-      onError: (error) => toast.error(describeError(error)),
+      onError: toast.reportError,
     });
 
   function handleSaved(result: Procedure) {
@@ -57,7 +56,7 @@ export function VersionEditor({ procedure, language }: { procedure: Procedure; l
     navigation.goBack();
   }
 
-  const starters = (
+  const prefillButtons = (
     <ButtonRow
       buttons={[
         Boolean(hasTranslator) && {
@@ -109,7 +108,7 @@ export function VersionEditor({ procedure, language }: { procedure: Procedure; l
             />
           )
         }
-        belowFields={!editor.draft.bodyMarkdown && starters}
+        belowFields={!editor.draft.bodyMarkdown && prefillButtons}
         actions={
           <Button
             label={t("handbook.versions.save")}

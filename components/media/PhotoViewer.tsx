@@ -24,13 +24,13 @@ export function PhotoViewer({ photos, index, onIndexChange }: PhotoViewerProps) 
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const photo = index === null ? undefined : photos[index];
-  const close = () => onIndexChange(null);
-  useCloseOnBlur(photo !== undefined, close);
+  const closeViewer = () => onIndexChange(null);
+  useCloseOnBlur(photo !== undefined, closeViewer);
   if (index === null || !photo) return null;
 
   const label = t("media.photoNumber", { number: index + 1, total: photos.length });
   const handleSwipe = (direction: SwipeDirection) => {
-    if (direction === "vertical") return close();
+    if (direction === "vertical") return closeViewer();
     const nextIndex = index + (direction === "left" ? 1 : -1);
     if (photos[nextIndex]) onIndexChange(nextIndex);
   };
@@ -41,16 +41,16 @@ export function PhotoViewer({ photos, index, onIndexChange }: PhotoViewerProps) 
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={close}
+      onRequestClose={closeViewer}
     >
       <StatusBar style="light" />
       {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.viewer} onAccessibilityEscape={close}>
+      <GestureHandlerRootView style={styles.viewer} onAccessibilityEscape={closeViewer}>
         <ZoomableView key={index} onSwipe={handleSwipe}>
           <MediaImage photo={photo} size="full" label={label} style={styles.image} />
         </ZoomableView>
         <View style={[styles.close, { top: insets.top + spacing.sm }]}>
-          <IconButton icon="x" variant="overlay" label={t("common.close")} onPress={close} />
+          <IconButton icon="x" variant="overlay" label={t("common.close")} onPress={closeViewer} />
         </View>
         {photos.length > 1 && (
           <View style={[styles.pager, { bottom: insets.bottom + spacing.lg }]}>

@@ -32,7 +32,7 @@ export function ZoomableView({ children, onSwipe }: ZoomableViewProps) {
   const offsetY = useSharedValue(0);
 
   /** Animates to `nextScale`, and as near to the offset as keeps the window covered. */
-  const settle = (nextScale: number, x: number, y: number) => {
+  const animateTransform = (nextScale: number, x: number, y: number) => {
     "worklet";
     const maxX = (width * (nextScale - 1)) / 2;
     const maxY = (height * (nextScale - 1)) / 2;
@@ -49,7 +49,7 @@ export function ZoomableView({ children, onSwipe }: ZoomableViewProps) {
       offsetY.set(offsetY.get() * factor + (focalY - height / 2) * (1 - factor));
       scale.set(scale.get() * factor);
     })
-    .onEnd(() => settle(scale.get(), offsetX.get(), offsetY.get()));
+    .onEnd(() => animateTransform(scale.get(), offsetX.get(), offsetY.get()));
 
   const pan = Gesture.Pan()
     .maxPointers(1)
@@ -65,7 +65,7 @@ export function ZoomableView({ children, onSwipe }: ZoomableViewProps) {
         const horizontalDirection = translationX < 0 ? "left" : "right";
         scheduleOnRN(onSwipe, distanceY > distanceX ? "vertical" : horizontalDirection);
       }
-      settle(scale.get(), offsetX.get(), offsetY.get());
+      animateTransform(scale.get(), offsetX.get(), offsetY.get());
     });
 
   const doubleTap = Gesture.Tap()
@@ -73,7 +73,11 @@ export function ZoomableView({ children, onSwipe }: ZoomableViewProps) {
     .maxDistance(20)
     .onEnd(({ x, y }) => {
       const nextScale = scale.get() > 1 ? 1 : DOUBLE_TAP_SCALE;
-      settle(nextScale, (x - width / 2) * (1 - nextScale), (y - height / 2) * (1 - nextScale));
+      animateTransform(
+        nextScale,
+        (x - width / 2) * (1 - nextScale),
+        (y - height / 2) * (1 - nextScale),
+      );
     });
 
   const animatedStyle = useAnimatedStyle(() => ({

@@ -8,7 +8,7 @@ import { Divider } from "@/components/ui/Divider";
 import { IconText } from "@/components/ui/IconText";
 import { ListRow } from "@/components/ui/ListRow";
 import { Text } from "@/components/ui/Text";
-import { formatDay } from "@/lib/format";
+import { formatDayWithOptionalYear } from "@/lib/format";
 import type { Question, Quotation } from "@/lib/questions/types";
 import { colors, spacing } from "@/lib/theme";
 import { toWallClock } from "@/lib/time-zone";
@@ -24,7 +24,7 @@ export function AnswerCard({ question, quotation, timeZone, onOpenProcedure }: A
   const { t, i18n } = useTranslation();
   const { source } = quotation;
   const updatedDay = toWallClock(quotation.updatedAt, timeZone).day;
-  const isSameYear = updatedDay.slice(0, 4) === question.createdAt.slice(0, 4);
+  const askedDay = toWallClock(question.createdAt, timeZone).day;
 
   return (
     <Card padding="none">
@@ -63,7 +63,7 @@ export function AnswerCard({ question, quotation, timeZone, onOpenProcedure }: A
           iconTone="accent"
           title={quotation.title}
           subtitle={t("questions.answer.updated", {
-            date: formatDay(updatedDay, i18n.language, isSameYear ? "short" : "year"),
+            date: formatDayWithOptionalYear(updatedDay, askedDay, i18n.language, "short"),
           })}
           onPress={() => onOpenProcedure(quotation.procedureId, quotation.language)}
         />

@@ -23,7 +23,7 @@ export function QuestionComposer() {
   const canSend = question !== "" && !isTooLong;
   const sendError = ask.error ? describeError(ask.error) : undefined;
 
-  function send() {
+  function sendQuestion() {
     if (!canSend || ask.isPending) return;
     ask.mutate(question, {
       onSuccess() {
@@ -46,7 +46,7 @@ export function QuestionComposer() {
         onChangeText={setText}
         returnKeyType="send"
         submitBehavior="submit"
-        onSubmitEditing={send}
+        onSubmitEditing={sendQuestion}
         error={
           isTooLong ? t("common.validation.tooLong", { count: MAX_QUESTION_LENGTH }) : sendError
         }
@@ -58,7 +58,7 @@ export function QuestionComposer() {
         label={t("questions.ask.send")}
         disabled={!canSend}
         loading={ask.isPending}
-        onPress={send}
+        onPress={sendQuestion}
       />
       {discardSheet}
     </View>

@@ -14,7 +14,7 @@ export function SaveAsProcedureButton({ question }: { question: Question }) {
   const { saveAsProcedure } = useQuestionActions(question.id);
   const procedureId = question.savedProcedureId;
 
-  function save() {
+  function saveDraft() {
     saveAsProcedure.mutate(undefined, {
       onSuccess({ savedProcedureId }) {
         toast.success(t("questions.reply.saved"));
@@ -38,7 +38,7 @@ export function SaveAsProcedureButton({ question }: { question: Question }) {
       icon="book-open"
       label={t("questions.reply.saveAsProcedure")}
       loading={saveAsProcedure.isPending}
-      onPress={save}
+      onPress={saveDraft}
     />
   );
 }

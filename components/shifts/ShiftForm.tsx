@@ -13,6 +13,7 @@ import { useToast } from "@/components/ui/ToastProvider";
 import { useDiscardGuard } from "@/hooks/forms/use-discard-guard";
 import { useMembershipAt } from "@/hooks/session/use-membership";
 import { useNow } from "@/hooks/use-now";
+import { MAX_REASON_LENGTH } from "@/lib/api/limits";
 import { formatDuration } from "@/lib/format";
 import { describeError, getErrorText, i18n } from "@/lib/i18n";
 import { getWorkedSeconds, TIMER_STEP_MS } from "@/lib/shifts/hours";
@@ -22,8 +23,6 @@ import { createRequiredTextSchema } from "@/lib/text-schema";
 
 import { ShiftMemberField } from "./ShiftMemberField";
 import { ShiftTimeRows } from "./ShiftTimeRows";
-
-const MAX_REASON_LENGTH = 500;
 
 const formSchema = z.object({
   membershipId: z.string().min(1, { error: () => i18n.t("shifts.editor.memberRequired") }),
@@ -59,7 +58,7 @@ export function ShiftForm({ shift, initialTimeFields, onSave }: ShiftFormProps) 
   const isOwnShift = membershipId === editor.id;
   const duration = formatDuration(getWorkedSeconds(times, now), i18n.language);
 
-  const save = handleSubmit(async ({ reason }) => {
+  const submitForm = handleSubmit(async ({ reason }) => {
     try {
       await onSave({ ...times, membershipId, reason });
       toast.success(t("shifts.editor.saved"));
@@ -93,7 +92,7 @@ export function ShiftForm({ shift, initialTimeFields, onSave }: ShiftFormProps) 
             label={t("shifts.editor.save")}
             disabled={timesErrorCode !== null}
             loading={formState.isSubmitting}
-            onPress={save}
+            onPress={submitForm}
           />
         </>
       }

@@ -5,10 +5,11 @@ import { Badge } from "@/components/ui/Badge";
 import { ListRow } from "@/components/ui/ListRow";
 import { formatCompactDuration, formatDay, formatRelativeDateTime } from "@/lib/format";
 import { formatTimeRange, getWorkedSeconds } from "@/lib/shifts/hours";
+import { getShiftLabels } from "@/lib/shifts/labels";
 import type { Shift } from "@/lib/shifts/types";
 import type { Instant } from "@/lib/time-zone";
 
-import { getShiftLabels, ShiftBadge } from "./ShiftBadge";
+import { ShiftBadge } from "./ShiftBadge";
 
 type ShiftRowProps = {
   shift: Shift;

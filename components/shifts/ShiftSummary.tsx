@@ -10,12 +10,13 @@ import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Text } from "@/components/ui/Text";
 import { formatDay, formatDistance, formatTime } from "@/lib/format";
 import { formatTimeRange, getWorkedSeconds } from "@/lib/shifts/hours";
+import { getShiftLabels } from "@/lib/shifts/labels";
 import type { Shift } from "@/lib/shifts/types";
 import { spacing } from "@/lib/theme";
 import type { Instant } from "@/lib/time-zone";
 
 import { DurationCard } from "./DurationCard";
-import { getShiftLabels, ShiftBadge } from "./ShiftBadge";
+import { ShiftBadge } from "./ShiftBadge";
 
 /** Says how a clock-out without a stored position came about. */
 function describeClockOut(shift: Shift, t: TFunction): string {

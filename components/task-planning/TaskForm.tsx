@@ -76,7 +76,7 @@ export function TaskForm({ defaultValues, template, createdChecklistId }: TaskFo
     recurrence.onChange(value);
   }
 
-  const save = handleSubmit((fields) =>
+  const submitForm = handleSubmit((fields) =>
     saveTemplate.mutate(fields, {
       onSuccess() {
         toast.success(t("taskPlanning.editor.saved"));
@@ -101,7 +101,7 @@ export function TaskForm({ defaultValues, template, createdChecklistId }: TaskFo
         <Button
           label={t("taskPlanning.editor.save")}
           loading={saveTemplate.isPending}
-          onPress={save}
+          onPress={submitForm}
         />
       }
     >

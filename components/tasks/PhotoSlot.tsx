@@ -17,7 +17,7 @@ type PhotoSlotProps = {
   ref?: Ref<View>;
 };
 
-/** The place of a proof photo that has not been taken yet. */
+/** The placeholder for a proof photo that has not been taken yet. */
 export function PhotoSlot({ required, highlightMissing, disabled, onPress, ref }: PhotoSlotProps) {
   const { t } = useTranslation();
   const isHighlighted = required && highlightMissing;

@@ -51,7 +51,7 @@ export function TaskMetadata(props: TaskMetadataProps) {
   const total = task.checklistItems.length;
   const isUnfinished = !isFinished(task);
   const needsPhoto = isUnfinished && task.photoRequired && !task.photo;
-  // "You" would be noise in one's own list, unless the row were otherwise empty.
+  // "You" is redundant in one's own list, unless the row were otherwise empty.
   const isAssigneeShown =
     task.assigneeId !== viewer.membershipId || !(statusText || total > 0 || needsPhoto);
 

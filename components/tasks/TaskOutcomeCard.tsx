@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { isDeliveredLate } from "@/lib/comments/timeline";
+import { isDeliveredLate } from "@/lib/offline-queue/late-delivery";
 import { formatDelay, formatWorkTime, type TaskViewer } from "@/lib/tasks/labels";
 import { getDelaySeconds } from "@/lib/tasks/rules";
 import type { Task } from "@/lib/tasks/types";

@@ -15,9 +15,9 @@ import { describeMember } from "@/lib/team/members";
 
 import { InviteCodeCard } from "./InviteCodeCard";
 
-type InviteDetailsProps = { invite: Invite; nowMs: number; timezone: string };
+type InviteDetailsProps = { invite: Invite; now: number; timeZone: string };
 
-export function InviteDetails({ invite, nowMs, timezone }: InviteDetailsProps) {
+export function InviteDetails({ invite, now, timeZone }: InviteDetailsProps) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
@@ -25,10 +25,10 @@ export function InviteDetails({ invite, nowMs, timezone }: InviteDetailsProps) {
   const resendInvite = useResendInvite(invite.id);
   const revokeInvite = useRevokeInvite(invite.id);
   const [isRevokeVisible, setRevokeVisible] = useState(false);
-  const state = getInviteState(invite, nowMs);
-  const date = formatDateTime(invite.expiresAt, timezone, i18n.language);
+  const state = getInviteState(invite, now);
+  const date = formatDateTime(invite.expiresAt, timeZone, i18n.language);
 
-  function resend() {
+  function submitResend() {
     resendInvite.mutate(undefined, {
       onSuccess: () => toast.success(t(invite.email ? "team.invite.sent" : "team.invite.renewed")),
       onError: toast.reportError,
@@ -60,7 +60,7 @@ export function InviteDetails({ invite, nowMs, timezone }: InviteDetailsProps) {
           title={t(invite.email ? "team.invite.resend" : "team.invite.renew")}
           chevron={false}
           disabled={resendInvite.isPending}
-          onPress={resend}
+          onPress={submitResend}
         />
         <ListRow
           destructive

@@ -6,11 +6,11 @@ import { ListRow } from "@/components/ui/ListRow";
 import { formatInviteCode, getInviteState, type Invite } from "@/lib/team/invites";
 import { describeMember } from "@/lib/team/members";
 
-type InviteRowProps = { invite: Invite; nowMs: number; onPress: () => void };
+type InviteRowProps = { invite: Invite; now: number; onPress: () => void };
 
-export function InviteRow({ invite, nowMs, onPress }: InviteRowProps) {
+export function InviteRow({ invite, now, onPress }: InviteRowProps) {
   const { t } = useTranslation();
-  const state = getInviteState(invite, nowMs);
+  const state = getInviteState(invite, now);
   return (
     <ListRow
       title={invite.email ?? t("team.invite.codeTitle", { code: formatInviteCode(invite.code) })}

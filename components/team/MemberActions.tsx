@@ -24,7 +24,7 @@ export function MemberActions({ member }: { member: MemberDetail }) {
   const closeSheet = () => setSheet(undefined);
   if (!canManageMember(actor.role, member) || member.id === actor.id) return null;
 
-  function reactivate() {
+  function reactivateMember() {
     updateMember.mutate(
       { active: true },
       {
@@ -44,7 +44,7 @@ export function MemberActions({ member }: { member: MemberDetail }) {
             title={t("team.member.reactivate")}
             chevron={false}
             disabled={updateMember.isPending}
-            onPress={reactivate}
+            onPress={reactivateMember}
           />
         )}
         <ListRow

@@ -29,7 +29,7 @@ export function MemberFields({ member }: { member: Member }) {
   const editMachine = () => navigation.navigate("MachineEditor", { memberId: member.id });
   const editTags = isPerson ? () => setSheet("roleTags") : editMachine;
 
-  async function save(changes: Schemas["MemberUpdate"]) {
+  async function saveChanges(changes: Schemas["MemberUpdate"]) {
     await updateMember.mutateAsync(changes);
     toast.success(t("common.saved"));
   }
@@ -71,13 +71,13 @@ export function MemberFields({ member }: { member: Member }) {
         visible={sheet === "role"}
         onClose={closeSheet}
         currentRole={member.role}
-        onSave={(role) => save({ role })}
+        onSave={(role) => saveChanges({ role })}
       />
       <RoleTagsSheet
         visible={sheet === "roleTags"}
         onClose={closeSheet}
         roleTags={member.roleTags}
-        onSave={(roleTags) => save({ roleTags })}
+        onSave={(roleTags) => saveChanges({ roleTags })}
       />
     </>
   );

@@ -19,10 +19,10 @@ type MemberListProps = {
   invites: readonly Invite[];
   usage: PlanUsage | undefined;
   currentMemberId: string;
-  nowMs: number;
+  now: number;
 };
 
-export function MemberList({ members, invites, usage, currentMemberId, nowMs }: MemberListProps) {
+export function MemberList({ members, invites, usage, currentMemberId, now }: MemberListProps) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const [query, setQuery] = useState("");
@@ -53,7 +53,7 @@ export function MemberList({ members, invites, usage, currentMemberId, nowMs }: 
           <InviteRow
             key={invite.id}
             invite={invite}
-            nowMs={nowMs}
+            now={now}
             onPress={() => navigation.navigate("InviteDetail", { inviteId: invite.id })}
           />
         ))}

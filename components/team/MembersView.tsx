@@ -14,7 +14,7 @@ import { MemberList } from "./MemberList";
 export function MembersView({ team, onAdd }: { team: Team; onAdd: () => void }) {
   const { t } = useTranslation();
   const membership = useMembership();
-  const nowMs = useNow();
+  const now = useNow();
   const { members, invites, usage } = team;
 
   if (team.isEmpty) {
@@ -44,7 +44,7 @@ export function MembersView({ team, onAdd }: { team: Team; onAdd: () => void }) 
             invites={invites.data ?? []}
             usage={usage.data}
             currentMemberId={membership.id}
-            nowMs={nowMs}
+            now={now}
           />
         </>
       )}

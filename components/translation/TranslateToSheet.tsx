@@ -37,7 +37,7 @@ export function TranslateToSheet({
     toast.error(t("translation.location.limit", { max: MAX_LANGUAGE_COUNT }));
   }
 
-  function save() {
+  function saveLanguages() {
     updateLocation.mutate(
       { translateTo: selectedCodes },
       {
@@ -58,7 +58,11 @@ export function TranslateToSheet({
       subtitle={t("translation.location.sheetSubtitle")}
       footer={
         query.data?.length ? (
-          <Button label={t("common.save")} loading={updateLocation.isPending} onPress={save} />
+          <Button
+            label={t("common.save")}
+            loading={updateLocation.isPending}
+            onPress={saveLanguages}
+          />
         ) : undefined
       }
     >

@@ -1,6 +1,6 @@
 import { Pressable, StyleSheet, View } from "react-native";
 
-import { colors, opacity, radius, sizes, tones } from "@/lib/theme";
+import { colors, radius, sizes, tones } from "@/lib/theme";
 
 import { Icon } from "./Icon";
 
@@ -19,22 +19,16 @@ type CheckboxProps = CheckboxIndicatorProps & {
   /** Read by screen readers. */
   label: string;
   onChange: (checked: boolean) => void;
-  disabled?: boolean;
 };
 
-export function Checkbox({ checked, shape, label, onChange, disabled }: CheckboxProps) {
+export function Checkbox({ checked, shape, label, onChange }: CheckboxProps) {
   return (
     <Pressable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={({ pressed }) => [
-        styles.target,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <CheckboxIndicator checked={checked} shape={shape} />
     </Pressable>
@@ -50,7 +44,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
   },
   pressed: { backgroundColor: colors.pressed },
-  disabled: { opacity: opacity.disabled },
   box: {
     width: 26,
     height: 26,

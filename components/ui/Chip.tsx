@@ -17,7 +17,6 @@ type ChipProps = {
   role?: "button" | "checkbox" | "radio";
   /** A circle for a label of a few letters, such as a weekday. */
   round?: boolean;
-  disabled?: boolean;
   accessibilityLabel?: string;
 };
 
@@ -29,7 +28,6 @@ export function Chip({
   selected,
   role = selected === undefined ? "button" : "checkbox",
   round,
-  disabled,
   accessibilityLabel,
 }: ChipProps) {
   if (!onPress) return <Badge label={label} icon={icon} style={styles.static} />;
@@ -40,14 +38,12 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel ?? label}
       aria-checked={role === "button" ? undefined : Boolean(selected)}
-      disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [
         styles.chip,
         round && styles.round,
         selected && styles.selected,
         pressed && styles.pressed,
-        disabled && styles.disabled,
       ]}
     >
       {icon && <Icon name={icon} size={16} tone={tone} />}
@@ -79,5 +75,4 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.brand, borderColor: colors.brand },
   label: { flexShrink: 1 },
   pressed: { opacity: opacity.pressed },
-  disabled: { opacity: opacity.disabled },
 });

@@ -42,10 +42,13 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps) {
   const { t } = useTranslation();
-  const { submit, isSubmitting, errorText, sheetProps } = useSheetSubmission(onClose, onDone);
+  const { submitRequest, isSubmitting, errorText, sheetProps } = useSheetSubmission(
+    onClose,
+    onDone,
+  );
 
   async function confirmAction() {
-    if (!validate || (await validate())) await submit(onConfirm);
+    if (!validate || (await validate())) await submitRequest(onConfirm);
   }
 
   return (

@@ -15,14 +15,13 @@ type DayStepperProps = {
   value: string;
   today: string;
   onChange: (day: string) => void;
-  minimumDate?: string;
   maximumDate?: string;
 };
 
 export function DayStepper({ today, ...pickerProps }: DayStepperProps) {
   const { t, i18n } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { value, onChange, minimumDate, maximumDate } = pickerProps;
+  const { value, onChange, maximumDate } = pickerProps;
   const dayText = formatRelativeDay(value, today, i18n.language);
 
   return (
@@ -30,7 +29,6 @@ export function DayStepper({ today, ...pickerProps }: DayStepperProps) {
       <IconButton
         icon="chevron-left"
         label={t("common.previousDay")}
-        disabled={minimumDate !== undefined && value <= minimumDate}
         onPress={() => onChange(addDays(value, -1))}
       />
       <Button

@@ -23,7 +23,6 @@ type IconButtonProps = {
   badgeCount?: number;
   disabled?: boolean;
   loading?: boolean;
-  testID?: string;
 };
 
 export function IconButton({
@@ -34,7 +33,6 @@ export function IconButton({
   badgeCount = 0,
   disabled = false,
   loading = false,
-  testID,
 }: IconButtonProps) {
   const isFilled = variant === "accent" || variant === "brand";
   const { fill, tone } =
@@ -49,7 +47,6 @@ export function IconButton({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
-      testID={testID}
       style={({ pressed }) => [
         styles.button,
         { backgroundColor: fill },

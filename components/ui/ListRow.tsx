@@ -41,7 +41,6 @@ export type ListRowProps = {
   onPress?: () => void;
   accessibilityLabel?: string;
   accessibilityHint?: string;
-  testID?: string;
 };
 
 function getControlProps({
@@ -117,7 +116,6 @@ export function ListRow(props: ListRowProps) {
           {...controlProps}
           aria-label={props.accessibilityLabel}
           accessibilityHint={props.accessibilityHint}
-          testID={props.testID}
           disabled={disabled}
           // A disabled checkbox is a read-only record, which must stay legible.
           style={({ pressed }) => [
@@ -129,9 +127,7 @@ export function ListRow(props: ListRowProps) {
           {content}
         </Pressable>
       ) : (
-        <View testID={props.testID} style={styles.row}>
-          {content}
-        </View>
+        <View style={styles.row}>{content}</View>
       )}
       {action ? <View style={styles.action}>{action}</View> : null}
     </View>

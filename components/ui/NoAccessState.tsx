@@ -1,18 +1,16 @@
 import { useTranslation } from "react-i18next";
 
-import type { ButtonProps } from "./Button";
 import { EmptyState } from "./EmptyState";
 
-type NoAccessStateProps = { message?: string; action?: ButtonProps };
+type NoAccessStateProps = { message?: string };
 
-export function NoAccessState({ message, action }: NoAccessStateProps) {
+export function NoAccessState({ message }: NoAccessStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="lock"
       title={t("common.noAccess.title")}
       message={message ?? t("common.noAccess.message")}
-      action={action}
     />
   );
 }

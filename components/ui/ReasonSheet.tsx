@@ -3,33 +3,28 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { MAX_REASON_LENGTH } from "@/lib/api/limits";
 import { createRequiredTextSchema } from "@/lib/text-schema";
 
 import { ConfirmSheet, type ConfirmSheetProps } from "./ConfirmSheet";
 import { FormTextField } from "./FormTextField";
 
-type ReasonSheetProps = Omit<ConfirmSheetProps, "onConfirm" | "cancelLabel" | "validate"> & {
+type ReasonSheetProps = Omit<
+  ConfirmSheetProps,
+  "onConfirm" | "cancelLabel" | "validate" | "children"
+> & {
   label?: string;
   placeholder?: string;
-  /** In code points. */
-  maxLength?: number;
   /** Gets the trimmed text and is awaited. The text stays in the field until this succeeds. */
   onConfirm: (reason: string) => unknown;
 };
 
-export function ReasonSheet({
-  label,
-  placeholder,
-  maxLength = 500,
-  onConfirm,
-  children,
-  ...sheetProps
-}: ReasonSheetProps) {
+export function ReasonSheet({ label, placeholder, onConfirm, ...sheetProps }: ReasonSheetProps) {
   const { t } = useTranslation();
   const { control, trigger, getValues, reset } = useForm({
     mode: "onChange",
     defaultValues: { reason: "" },
-    resolver: zodResolver(z.object({ reason: createRequiredTextSchema(maxLength) })),
+    resolver: zodResolver(z.object({ reason: createRequiredTextSchema(MAX_REASON_LENGTH) })),
   });
 
   async function submitReason() {
@@ -44,7 +39,6 @@ export function ReasonSheet({
       validate={() => trigger("reason", { shouldFocus: true })}
       onConfirm={submitReason}
     >
-      {children}
       <FormTextField
         control={control}
         name="reason"

@@ -38,7 +38,6 @@ type ScreenProps = {
   footer?: ReactNode;
   footerHint?: FooterHint;
   contentStyle?: StyleProp<ViewStyle>;
-  testID?: string;
 };
 
 export function Screen({
@@ -51,7 +50,6 @@ export function Screen({
   footer,
   footerHint,
   contentStyle,
-  testID,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
@@ -74,7 +72,6 @@ export function Screen({
       enabled={!scroll}
       behavior="padding"
       keyboardVerticalOffset={-bottomInset}
-      testID={testID}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       {header}

@@ -16,7 +16,6 @@ type StepperProps = {
   max: number;
   step?: number;
   formatValue?: (value: number) => string;
-  disabled?: boolean;
 };
 
 export function Stepper({
@@ -27,7 +26,6 @@ export function Stepper({
   max,
   step = 1,
   formatValue = String,
-  disabled = false,
 }: StepperProps) {
   const { t } = useTranslation();
 
@@ -42,7 +40,7 @@ export function Stepper({
         icon="minus"
         variant="inset"
         label={t("common.decrease", { label })}
-        disabled={disabled || value <= min}
+        disabled={value <= min}
         onPress={() => changeValue(-step)}
       />
       <Text aria-live="polite" variant="rowTitle" align="center" tabular style={styles.value}>
@@ -52,7 +50,7 @@ export function Stepper({
         icon="plus"
         variant="inset"
         label={t("common.increase", { label })}
-        disabled={disabled || value >= max}
+        disabled={value >= max}
         onPress={() => changeValue(step)}
       />
     </View>

@@ -14,9 +14,6 @@ import { createFakePush } from "./push";
 import { createDeviceStore, recordSettingsOpen, type DeviceStore } from "./state";
 import { createFakeSecureStorage, createMemoryStorage, type KeyValueStorage } from "./storage";
 
-export { createTextFile } from "./base64";
-export { DEMO_PIN } from "./state";
-
 type FakeAdapterOptions = {
   apiUrl?: string;
   /** Holds secure storage and the document directory. The default is in memory. */

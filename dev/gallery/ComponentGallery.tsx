@@ -30,7 +30,7 @@ const PAGES = [
   { name: "Sheets", Page: SheetsPage },
 ] as const;
 
-/** Every UI primitive in every state. Needs `SafeAreaProvider` and `AdaptersProvider` above it. */
+/** Every UI primitive in every state. Needs `SafeAreaProvider` and `AdaptersContext` above it. */
 export function ComponentGallery() {
   const { t, i18n } = useTranslation();
   const [areFontsLoaded] = useFonts(fontAssets);

@@ -1,15 +1,15 @@
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ComponentGallery } from "@/dev/gallery/ComponentGallery";
-import { AdaptersProvider } from "@/lib/adapters/context";
+import { AdaptersContext } from "@/lib/adapters/context";
 import type { Adapters } from "@/lib/adapters/types";
 
 export function GalleryPage({ adapters }: { adapters: Adapters }) {
   return (
-    <AdaptersProvider adapters={adapters}>
+    <AdaptersContext value={adapters}>
       <SafeAreaProvider>
         <ComponentGallery />
       </SafeAreaProvider>
-    </AdaptersProvider>
+    </AdaptersContext>
   );
 }

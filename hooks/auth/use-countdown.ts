@@ -13,10 +13,10 @@ export function useCountdown(durationSeconds: number) {
     return () => clearInterval(timer);
   }, [durationSeconds, startedAt]);
 
-  function restart() {
+  function restartCountdown() {
     setStartedAt(Date.now());
     setRemainingSeconds(durationSeconds);
   }
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 }

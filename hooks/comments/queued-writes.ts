@@ -47,5 +47,3 @@ export const commentWrite: QueuedWrite<CommentPayload> = {
 
   listFiles: (payload) => payload.photos,
 };
-
-export const commentWrites: QueuedWrite[] = [commentWrite];

@@ -27,7 +27,7 @@ async function loadOlderPage(scope: ThreadScope, limit: number): Promise<boolean
 }
 
 export function useOlderComments(scope: ThreadScope) {
-  // Pages that were scrolled through would crowd other data out of the saved cache.
+  // Pages that were scrolled through would evict other data from the saved cache.
   useEffect(
     () => () => updateCachedThread(scope, (thread) => keepNewestComments(thread, PAGE_SIZE)),
     [scope],

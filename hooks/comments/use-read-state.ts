@@ -36,7 +36,7 @@ export function useReadState(scope: ThreadScope, thread: Thread, isCurrent: bool
   const readSequence = getReadSequence(thread, selfId);
   const [seenSequence, setSeenSequence] = useState(0);
 
-  // The divider marks what was unread on opening. It stays put, and live comments get none.
+  // The divider marks what was unread on opening. It does not move, and live comments get none.
   const [openingReadSequence] = useState(readSequence);
   const [openingRevision, setOpeningRevision] = useState<number>();
   if (isCurrent && openingRevision === undefined) setOpeningRevision(thread.revision);

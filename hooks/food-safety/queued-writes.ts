@@ -18,5 +18,3 @@ export const logTemperatureWrite: QueuedWrite<ReadingPayload> = {
     subtitle: note,
   }),
 };
-
-export const foodSafetyWrites: QueuedWrite[] = [logTemperatureWrite];

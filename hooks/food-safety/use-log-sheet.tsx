@@ -1,13 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  LogTemperatureSheet,
-  type ReadingInput,
-} from "@/components/food-safety/LogTemperatureSheet";
+import { LogTemperatureSheet } from "@/components/food-safety/LogTemperatureSheet";
 import { useToast } from "@/components/ui/ToastProvider";
 import { useEnqueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useIsConnected } from "@/hooks/use-connection";
+import type { ReadingInput } from "@/lib/food-safety/reading-form";
 import type { TemperatureUnit } from "@/lib/food-safety/readings";
 import { formatCelsius, isWithinLimits } from "@/lib/temperature";
 

@@ -9,7 +9,7 @@ import { isPrecise } from "@/lib/geofence";
 /** Every clock-in inherits the pin's error, so a coarser fix is taken only at the timeout. */
 const TARGET_ACCURACY_M = 35;
 
-export type PinFailure = "permission" | "servicesOff" | "approximate" | "noFix";
+type PinFailure = "permission" | "servicesOff" | "approximate" | "noFix";
 export type PinFix = Coordinates & { accuracyM: number };
 
 function getFailure({ status }: DevicePosition): PinFailure {
@@ -43,11 +43,11 @@ export function usePinLocator(onLocated: (fix: PinFix) => void) {
     },
   );
 
-  async function locate() {
+  async function startLocating() {
     setFailure(null);
     await requestPermission();
     setIsLocating(true);
   }
 
-  return { locate, isLocating, failure };
+  return { startLocating, isLocating, failure };
 }

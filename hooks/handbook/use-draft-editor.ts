@@ -14,14 +14,13 @@ import {
   validateDraft,
 } from "@/lib/handbook/draft";
 import type { Procedure, ProcedureText } from "@/lib/handbook/procedures";
-import { describeError } from "@/lib/i18n";
 
 import { useStoredDraft } from "./use-stored-draft";
 
 export type DraftEditor = ReturnType<typeof useDraftEditor>;
 export type EditorView = "write" | "preview" | "original";
 
-export type Submission = {
+type Submission = {
   requiresBody: boolean;
   save: (draft: ProcedureDraft) => Promise<Procedure | undefined>;
   onSaved: (procedure: Procedure) => void;
@@ -81,7 +80,7 @@ export function useDraftEditor(draftKey: string, saved: ProcedureDraft) {
       markSaved();
       if (procedure) submission.onSaved(procedure);
     } catch (error) {
-      if (!hasErrorCode(error, "procedure_edit_conflict")) return toast.error(describeError(error));
+      if (!hasErrorCode(error, "procedure_edit_conflict")) return toast.reportError(error);
       setConflict({ stored: error.details as ProcedureText, submission });
     }
   }

@@ -13,11 +13,11 @@ import { procedureKeys } from "./use-procedures";
 
 const POLL_INTERVAL_MS = 700;
 
-export type ImportRequest = { language: string } & (
+type ImportRequest = { language: string } & (
   { source: "document"; file: PickedDocument } | { source: "voice"; file: LocalFile; title: string }
 );
 
-export type ImportState =
+type ImportState =
   | { stage: "idle" }
   | { stage: "uploading" | "processing"; progress: number }
   | { stage: "failed"; error: Error };

@@ -4,8 +4,8 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { useApi } from "@/hooks/session/use-session";
 import { useDebouncedValue } from "@/hooks/use-debounced-value";
 import type { ApiClient } from "@/lib/api/client";
-import { fetchAllPages } from "@/lib/api/fetch-all-pages";
-import { LANGUAGE_NAMES, LANGUAGES } from "@/lib/i18n";
+import { fetchAllPages } from "@/lib/api/pagination";
+import { BUILT_IN_LANGUAGES, findLanguageName } from "@/lib/i18n/languages";
 
 const SEARCH_DELAY_MS = 250;
 export const MAX_SEARCH_LENGTH = 200;
@@ -70,10 +70,9 @@ export function useWritingLanguages() {
     queryKey: procedureKeys.languages(locationId),
     queryFn: () => api.get("/procedure-languages", { params: { query: { locationId } } }),
   });
-  const languages = data?.items ?? LANGUAGES.map((code) => ({ code, name: LANGUAGE_NAMES[code] }));
+  const languages = data?.items ?? BUILT_IN_LANGUAGES;
   return {
     languages,
-    getLanguageName: (code: string) =>
-      languages.find((language) => language.code === code)?.name ?? code,
+    getLanguageName: (code: string) => findLanguageName(languages, code),
   };
 }

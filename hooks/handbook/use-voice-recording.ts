@@ -8,7 +8,7 @@ import type { LocalFile } from "@/lib/adapters/types";
 import { MAX_RECORDING_MS } from "@/lib/handbook/imports";
 import { playHaptic } from "@/lib/haptics";
 
-export type RecordingState =
+type RecordingState =
   | { stage: "idle" | "starting" | "recording" | "stopping" | "denied" | "blocked" }
   | { stage: "recorded"; file: LocalFile };
 

@@ -16,7 +16,7 @@ type PhotoPickerOptions = {
    */
   pickerId: string;
   maxCount?: number;
-  /** Receives at least one photo, and must eventually delete the files. */
+  /** Receives at least one photo, and is responsible for deleting the files. */
   onPhotos: (photos: LocalPhoto[]) => unknown;
 };
 

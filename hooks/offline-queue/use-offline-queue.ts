@@ -18,7 +18,7 @@ export function useQueueState<Value>(select: (state: QueueState) => Value): Valu
   return useStore(useOfflineQueue().state, useShallow(select));
 }
 
-export function isEntryOf<Payload>(
+function isEntryOf<Payload>(
   write: QueuedWrite<Payload>,
   entry: QueueEntry,
 ): entry is QueueEntry<Payload> {

@@ -15,7 +15,7 @@ export function usePlanUsage() {
   });
 }
 
-/** Stays pending until the profile shows the change, so `variables` can stand in for it. */
+/** Stays pending until the profile shows the change, so `variables` can be shown until then. */
 export function useUpdateBusiness(businessId: string) {
   const api = useApi();
   return useMutation({

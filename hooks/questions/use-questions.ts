@@ -4,9 +4,10 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useApi } from "@/hooks/session/use-session";
 import { useRefetchOnFocus } from "@/hooks/use-refetch-on-focus";
+import { CURSOR_QUERY_OPTIONS, listPageItems } from "@/lib/api/pagination";
 
 /** The user's own questions, or the inbox's questions with one status. */
-export type QuestionListName = "own" | "escalated" | "resolved";
+type QuestionListName = "own" | "escalated" | "resolved";
 
 const PAGE_SIZE = 20;
 const POLL_INTERVAL_MS = 30_000;
@@ -31,9 +32,8 @@ export function useQuestions(name: QuestionListName) {
       api.get("/questions", {
         params: { query: { locationId, ...filter, cursor, limit: PAGE_SIZE } },
       }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...CURSOR_QUERY_OPTIONS,
+    select: listPageItems,
     staleTime: 0,
     refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
   });

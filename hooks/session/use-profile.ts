@@ -41,7 +41,7 @@ export function useRefreshProfile() {
 
 type ProfileChanges = Schemas["UserUpdate"] & Partial<Profile>;
 
-/** Applies the change at once, and takes it back if the server refuses. */
+/** Applies the change at once, and rolls it back if the server refuses. */
 export function useUpdateProfile() {
   const api = useApi();
   const queryClient = useQueryClient();

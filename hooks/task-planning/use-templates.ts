@@ -12,7 +12,7 @@ import { EDITOR_QUERY_OPTIONS } from "@/lib/query/query-client";
 import type { TaskFields } from "@/lib/task-planning/task-form";
 import type { TaskTemplate } from "@/lib/task-planning/types";
 
-export type TemplateStateChange = Partial<Pick<TaskTemplate, "active" | "archived">>;
+type TemplateStateChange = Partial<Pick<TaskTemplate, "active" | "archived">>;
 
 /** The templates that can still occur, or the archived ones, by title. */
 export function useTemplates({ archived }: { archived: boolean }) {

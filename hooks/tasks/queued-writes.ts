@@ -9,7 +9,7 @@ import type { ServerTask } from "@/lib/tasks/types";
 import { refreshOverdueGroups, storeTask } from "./cache";
 
 /** The entry's `groupId` is the task's id. */
-export type TaskPayload = TaskAction & { taskTitle: string; timeZone: string };
+type TaskPayload = TaskAction & { taskTitle: string; timeZone: string };
 
 async function sendAction(
   entry: QueueEntry<TaskPayload>,
@@ -70,5 +70,3 @@ export const taskWrite: QueuedWrite<TaskPayload> = {
 
   listFiles: (payload) => (payload.kind === "photo" ? payload.photos : []),
 };
-
-export const taskWrites: QueuedWrite[] = [taskWrite];

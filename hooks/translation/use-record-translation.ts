@@ -5,8 +5,9 @@ import { useMembership } from "@/hooks/session/use-membership";
 import { useProfile } from "@/hooks/session/use-profile";
 import { useApi } from "@/hooks/session/use-session";
 import type { Schemas } from "@/lib/api/types";
+import type { NamedLanguage } from "@/lib/i18n/languages";
 
-import { type NamedLanguage, useTranslationLanguages } from "./use-translation-languages";
+import { useTranslationLanguages } from "./use-translation-languages";
 
 type TranslatableRecord = {
   kind: Schemas["TranslatableKind"];

@@ -3,13 +3,8 @@ import { useQuery } from "@tanstack/react-query";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useProfile } from "@/hooks/session/use-profile";
 import { useApi } from "@/hooks/session/use-session";
-import type { Schemas } from "@/lib/api/types";
-import { LANGUAGE_NAMES, LANGUAGES } from "@/lib/i18n";
+import { BUILT_IN_LANGUAGES, findLanguageName } from "@/lib/i18n/languages";
 import { HOUR_MS } from "@/lib/time-zone";
-
-export type NamedLanguage = Schemas["TranslationLanguage"];
-
-const BUILT_IN_LANGUAGES = LANGUAGES.map((code) => ({ code, name: LANGUAGE_NAMES[code] }));
 
 /**
  * `isAvailable` says whether the server has an engine, and is undefined until that is known.
@@ -29,8 +24,7 @@ export function useTranslationLanguages() {
   return {
     isAvailable: data?.isAvailable,
     languages,
-    getLanguageName: (code: string) =>
-      languages.find((language) => language.code === code)?.name ?? code,
+    getLanguageName: (code: string) => findLanguageName(languages, code),
   };
 }
 

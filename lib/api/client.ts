@@ -68,7 +68,12 @@ export function createApiClient({
     throwResponseError(status, body.startsWith("{") ? JSON.parse(body) : body);
   }
 
-  async function send(method: HttpMethod, path: string, options: object, signal: AbortSignal) {
+  async function sendRequest(
+    method: HttpMethod,
+    path: string,
+    options: object,
+    signal: AbortSignal,
+  ) {
     const startedAt = Date.now();
     const init = { ...options, headers: getHeaders(), signal };
     // ApiMethod has already checked `path` and `options` against the schema.
@@ -87,7 +92,10 @@ export function createApiClient({
       for (let attemptIndex = 0; ; attemptIndex++) {
         try {
           const limits = { timeoutMs, signal: options.signal };
-          return await runRequest(({ signal }) => send(method, path, options, signal), limits);
+          return await runRequest(
+            ({ signal }) => sendRequest(method, path, options, signal),
+            limits,
+          );
         } catch (error) {
           const delayMs = retryDelaysMs[attemptIndex];
           const canRetry = isConnectionError(error) && !hasErrorCode(error, "offline", "canceled");

@@ -3,7 +3,7 @@ import { createStore } from "zustand/vanilla";
 
 import { ApiError, isConnectionError } from "./errors";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 /** False after a request got no answer although the phone has a network, as on poor Wi-Fi. */
 export const serverReachability = createStore(() => true);
@@ -28,13 +28,13 @@ export async function runRequest<Result>(
 ): Promise<Result> {
   if (!onlineManager.isOnline()) throw new ApiError(0, "offline");
   const controller = new AbortController();
-  const abort = () => controller.abort();
-  let timer = setTimeout(abort, timeoutMs);
+  const abortRequest = () => controller.abort();
+  let timer = setTimeout(abortRequest, timeoutMs);
   function restartTimeout() {
     clearTimeout(timer);
-    timer = setTimeout(abort, timeoutMs);
+    timer = setTimeout(abortRequest, timeoutMs);
   }
-  signal?.addEventListener("abort", abort);
+  signal?.addEventListener("abort", abortRequest);
   try {
     const result = await Promise.race([
       send({ signal: controller.signal, restartTimeout }),
@@ -50,6 +50,6 @@ export async function runRequest<Result>(
     throw error;
   } finally {
     clearTimeout(timer);
-    signal?.removeEventListener("abort", abort);
+    signal?.removeEventListener("abort", abortRequest);
   }
 }

@@ -66,7 +66,7 @@ export const checklistFormSchema = z
     ],
   }));
 
-export type ChecklistFormValues = z.input<typeof checklistFormSchema>;
+type ChecklistFormValues = z.input<typeof checklistFormSchema>;
 export type ChecklistFields = z.output<typeof checklistFormSchema>;
 
 export function getChecklistValues(checklist?: Checklist): ChecklistFormValues {

@@ -15,8 +15,8 @@ export type Mention = {
 };
 
 export type MentionSuggestion = Mention & { people: Audience["people"] };
-export type MentionQuery = { start: number; end: number; text: string };
-export type MentionMatch = { start: number; end: number; mention: Mention };
+type MentionQuery = { start: number; end: number; text: string };
+type MentionMatch = { start: number; end: number; mention: Mention };
 
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 const MAX_QUERY_LENGTH = 40;

@@ -1,6 +1,6 @@
 import { findMentions, type Mention } from "./mentions";
 
-export type TextSegment = { kind: "text" | "link" | "mention"; text: string };
+type TextSegment = { kind: "text" | "link" | "mention"; text: string };
 
 /** A link takes balanced parentheses, and leaves the punctuation after it to the sentence. */
 const LINK_PATTERN =

@@ -99,7 +99,7 @@ export function hasReacted(reactions: CommentReaction[], kind: ReactionKind, mem
 
 export function applyReaction(thread: Thread, change: ReactionChange, self: ThreadPerson): Thread {
   const { commentId, kind, isSelected } = change;
-  const react = ({ reactions }: Comment) => {
+  const updateReactions = ({ reactions }: Comment) => {
     const hasKind = reactions.some((reaction) => reaction.kind === kind);
     return (hasKind ? reactions : [...reactions, { kind, people: [] }])
       .map((reaction) => {
@@ -110,7 +110,7 @@ export function applyReaction(thread: Thread, change: ReactionChange, self: Thre
       .filter((reaction) => reaction.people.length > 0);
   };
   const items = thread.items.map((comment) =>
-    comment.id === commentId ? { ...comment, reactions: react(comment) } : comment,
+    comment.id === commentId ? { ...comment, reactions: updateReactions(comment) } : comment,
   );
   return { ...thread, items };
 }

@@ -1,12 +1,13 @@
 /** Lays a thread and the user's unsent comments out as the rows of a list. */
 
+import { isDeliveredLate } from "@/lib/offline-queue/late-delivery";
+
 import type { PhotoSource } from "../media/types";
 import { MINUTE_MS, toWallClock } from "../time-zone";
 import { compareBySequence, listReaders } from "./thread";
 import type { Comment, Thread, ThreadPerson, TimelineEvent } from "./types";
 
 const GROUP_WINDOW_MS = 5 * MINUTE_MS;
-const LATE_DELIVERY_MS = 10 * MINUTE_MS;
 
 export type Delivery =
   | { status: "waiting" | "sending" }
@@ -45,10 +46,6 @@ export function toDisplayComment(thread: Thread, comment: Comment, selfId: strin
   const isOwn = comment.authorId === selfId;
   const readers = isOwn && !comment.deletedAt ? listReaders(thread, comment) : [];
   return { ...comment, photos: comment.photoPaths, isOwn, delivery: null, readers };
-}
-
-export function isDeliveredLate(occurredAt: string, receivedAt: string): boolean {
-  return Date.parse(receivedAt) - Date.parse(occurredAt) > LATE_DELIVERY_MS;
 }
 
 function continuesGroup(previous: TimelineRow | undefined, comment: DisplayComment): boolean {

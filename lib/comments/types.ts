@@ -1,6 +1,4 @@
-import type { components } from "../api/schema";
-
-type Schemas = components["schemas"];
+import type { Schemas } from "@/lib/api/types";
 
 export type Comment = Schemas["CommentResponse"];
 export type CommentQuote = Schemas["CommentQuote"];

@@ -1,7 +1,7 @@
 import type { TemperatureLimits } from "@/lib/temperature";
 
-export type PlotSize = { width: number; height: number; inset: number };
-export type PlotSample = { position: number; valueC: number };
+type PlotSize = { width: number; height: number; inset: number };
+type PlotSample = { position: number; valueC: number };
 
 /** Maps the range of `values` onto `start`..`end`. A single value lands in the middle. */
 function createScale(values: number[], start: number, end: number) {

@@ -15,7 +15,6 @@ export type Reading = Omit<TempLog, "locationId" | "equipmentId" | "loggedBy" | 
   queueEntry?: QueueEntry<ReadingPayload>;
 };
 
-export const MAX_NOTE_LENGTH = 2000;
 export const TREND_LENGTH = 7;
 
 export function toQueuedReading(

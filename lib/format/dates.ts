@@ -20,11 +20,11 @@ const DAY_PATTERNS = {
   weekdayShort: { en: "cccccc", lt: "cccccc" },
 };
 
-export type DayStyle = keyof typeof DAY_PATTERNS;
+type DayStyle = keyof typeof DAY_PATTERNS;
 
-const A_MONDAY = "2024-01-01";
+const REFERENCE_MONDAY = "2024-01-01";
 
-export function capitalizeText(text: string): string {
+function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -37,6 +37,16 @@ export function formatDay(day: string, language: string, style: DayStyle = "medi
   return pattern.startsWith("c") ? capitalizeText(text) : text;
 }
 
+/** Formats `day` in `style`, or with its year if that differs from `referenceDay`'s. */
+export function formatDayWithOptionalYear(
+  day: string,
+  referenceDay: string,
+  language: string,
+  style: DayStyle,
+): string {
+  return formatDay(day, language, day.slice(0, 4) === referenceDay.slice(0, 4) ? style : "year");
+}
+
 /** `isoWeekday` runs from 1 (Monday) to 7 (Sunday). */
 export function formatWeekday(
   isoWeekday: number,
@@ -44,7 +54,7 @@ export function formatWeekday(
   width: "long" | "short" = "long",
 ): string {
   return formatDay(
-    addDays(A_MONDAY, isoWeekday - 1),
+    addDays(REFERENCE_MONDAY, isoWeekday - 1),
     language,
     width === "long" ? "weekday" : "weekdayShort",
   );
@@ -61,17 +71,14 @@ export function formatRelativeDay(
   if (day === today) return t("common.today");
   if (day === addDays(today, -1)) return t("common.yesterday");
   if (day === addDays(today, 1)) return t("common.tomorrow");
-  return formatDay(day, language, day.slice(0, 4) === today.slice(0, 4) ? style : "year");
+  return formatDayWithOptionalYear(day, today, language, style);
 }
 
 /** Names a shared month once: "4–10 Jan", "sausio 4–10 d.". */
 export function formatDayRange(firstDay: string, lastDay: string, language: string): string {
-  const style = firstDay.slice(0, 4) === lastDay.slice(0, 4) ? "short" : "year";
-  const lastText = formatDay(lastDay, language, style);
-  if (firstDay === lastDay) return lastText;
-  return firstDay.slice(0, 7) === lastDay.slice(0, 7)
-    ? lastText.replace(/\d+/, (dayNumber) => `${Number(firstDay.slice(8))}–${dayNumber}`)
-    : `${formatDay(firstDay, language, style)} – ${lastText}`;
+  const firstText = formatDayWithOptionalYear(firstDay, lastDay, language, "short");
+  const lastText = formatDayWithOptionalYear(lastDay, firstDay, language, "short");
+  return firstDay === lastDay ? lastText : `${firstText} – ${lastText}`;
 }
 
 /** 24-hour time, "08:52", in both languages. */

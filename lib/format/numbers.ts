@@ -1,4 +1,4 @@
-const MINUS_SIGN = "−";
+export const MINUS_SIGN = "−";
 const NO_BREAK_SPACE = "\u00A0";
 
 /**

@@ -1,7 +1,7 @@
 /** The edits that the formatting bar makes to Markdown. */
 
 export type Selection = { start: number; end: number };
-export type TextEdit = { text: string; selection: Selection };
+type TextEdit = { text: string; selection: Selection };
 export type Format = "steps" | "bullets" | "heading" | "bold" | "warning" | "table";
 
 type LineFormat = Exclude<Format, "bold" | "table">;

@@ -43,7 +43,10 @@ export function listEntries(procedures: ProcedureSummary[], language: string): P
       const displayTitle = (findCurrentVersion(procedure.versions, language) ?? procedure).title;
       return { entry: { ...procedure, displayTitle }, sortKey: foldText(displayTitle) };
     })
-    .sort((a, b) => Number(a.sortKey > b.sortKey) - Number(a.sortKey < b.sortKey))
+    .sort(
+      (first, second) =>
+        Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey),
+    )
     .map(({ entry }) => entry);
 }
 

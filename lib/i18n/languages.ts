@@ -11,3 +11,15 @@ export const LANGUAGE_NAMES: Record<Language, string> = { en: "English", lt: "Li
 export function isLanguage(code: unknown): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
+
+export type NamedLanguage = { code: string; name: string };
+
+export const BUILT_IN_LANGUAGES: NamedLanguage[] = LANGUAGES.map((code) => ({
+  code,
+  name: LANGUAGE_NAMES[code],
+}));
+
+/** Falls back to `code` for a language that `languages` lacks. */
+export function findLanguageName(languages: readonly NamedLanguage[], code: string): string {
+  return languages.find((language) => language.code === code)?.name ?? code;
+}

@@ -32,7 +32,7 @@ function compareImportance(first: PersistedQuery, second: PersistedQuery): numbe
 }
 
 /** Keeps the most important queries that fit. One whose refresh failed is saved with its data. */
-export function serializeCache({ clientState, ...header }: PersistedClient): string {
+function serializeCache({ clientState, ...header }: PersistedClient): string {
   const queries: PersistedQuery[] = [];
   let length = 0;
   for (const query of [...clientState.queries].sort(compareImportance)) {

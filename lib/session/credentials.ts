@@ -39,7 +39,9 @@ export function createCredentials({ apiUrl, files, secureStorage }: Adapters) {
       } catch (error) {
         if (isTransientError(error)) return;
       }
-      const remainingTokens = (await listSignedOutTokens()).filter((t) => t !== signedOutToken);
+      const remainingTokens = (await listSignedOutTokens()).filter(
+        (other) => other !== signedOutToken,
+      );
       await secureStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(remainingTokens));
     }
   }
@@ -62,7 +64,7 @@ export function createCredentials({ apiUrl, files, secureStorage }: Adapters) {
       return token;
     },
 
-    /** Offline, the token is kept aside until the server can end its session and its pushes. */
+    /** Offline, the token stays stored until the server can end its session and its pushes. */
     async revokeToken() {
       const tokens = [...(await listSignedOutTokens()), token];
       await secureStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens));

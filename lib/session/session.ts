@@ -13,7 +13,7 @@ import { openUserScope, type UserScope, type UserScopeOptions } from "./user-sco
 /** Stored outside the query cache, because it must never expire or be evicted. */
 const PROFILE_KEY = "crewmark.profile";
 
-export type SessionState =
+type SessionState =
   | { status: "loading" }
   | { status: "failed"; error: unknown }
   | { status: "signedOut"; hasExpired: boolean }

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
-import { formatDay, formatRelativeDay, formatWeekday } from "../format";
+import { formatDayWithOptionalYear , formatRelativeDay, formatWeekday } from "@/lib/format";
+
 import type { Schedule } from "./types";
 
 function describeDays(schedule: Schedule, today: string, t: TFunction, language: string): string {
@@ -33,9 +34,8 @@ export function describeSchedule(
 export function describeNextDays(days: string[], today: string, t: TFunction, language: string) {
   const labels = days.map((day) => {
     if (day === today) return t("taskPlanning.editor.today");
-    const style = day.slice(0, 4) === today.slice(0, 4) ? "medium" : "year";
     // Commas separate the days.
-    return formatDay(day, language, style).replace(",", "");
+    return formatDayWithOptionalYear(day, today, language, "medium").replace(",", "");
   });
   return t("taskPlanning.editor.nextDays", { days: labels.join(", ") });
 }

@@ -9,7 +9,7 @@ export type TaskAction =
 
 export type TaskChange = TaskAction & { occurredAt: string };
 
-export type Author = { id: string; displayName: string };
+type Author = { id: string; displayName: string };
 
 const NO_COMPLETION = { completedBy: null, completedByName: null, completedAt: null };
 const NO_SIGN_OFF = { checkedBy: null, checkedByName: null, checkedAt: null, receivedAt: null };

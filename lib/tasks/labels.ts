@@ -29,7 +29,7 @@ export function formatWorkTime(instant: Instant, task: Task, timeZone: string, l
     : formatDateTime(instant, timeZone, language);
 }
 
-export type SignOff = { by: string | null; name: string | null; at: string | null };
+type SignOff = { by: string | null; name: string | null; at: string | null };
 
 /** "Jonas · 08:41", or undefined while nobody has signed. */
 export function formatSignOff(

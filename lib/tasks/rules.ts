@@ -4,7 +4,7 @@ import type { Task, TaskItem, TaskStatus } from "./types";
 /** As far ahead as the server generates recurring tasks. */
 export const GENERATED_DAY_COUNT = 7;
 
-export const UNDO_WINDOW_MS = 5 * MINUTE_MS;
+const UNDO_WINDOW_MS = 5 * MINUTE_MS;
 
 export function isFinished(task: Pick<Task, "status">): boolean {
   return task.status === "done" || task.status === "skipped";

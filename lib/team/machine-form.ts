@@ -22,7 +22,6 @@ export const machineFormSchema = z.object({
   limits: limitsSchema.nullable(),
 });
 
-export type MachineFormInput = z.input<typeof machineFormSchema>;
 export type MachineFormOutput = z.output<typeof machineFormSchema>;
 export type LimitTexts = z.input<typeof limitsSchema>;
 

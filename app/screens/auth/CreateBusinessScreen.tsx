@@ -41,7 +41,7 @@ export function CreateBusinessScreen() {
     resolver: zodResolver(businessSchema),
   });
   const { discardSheet } = useDiscardGuard(formState.isDirty);
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     createBusiness.mutate(values, { onError: toast.reportError }),
   );
 
@@ -54,7 +54,7 @@ export function CreateBusinessScreen() {
         <Button
           label={t("auth.createBusiness.action")}
           loading={createBusiness.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

@@ -22,7 +22,7 @@ export function NameScreen() {
     defaultValues: { name: "" },
     resolver: zodResolver(z.object({ name: createRequiredTextSchema(MAX_NAME_LENGTH) })),
   });
-  const submit = handleSubmit(({ name }) =>
+  const submitForm = handleSubmit(({ name }) =>
     saveName.mutate(name, {
       onError: (error) => setError("name", { message: describeError(error) }),
     }),
@@ -42,9 +42,9 @@ export function NameScreen() {
         autoComplete="name"
         autoCapitalize="words"
         returnKeyType="done"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <Button label={t("common.continue")} loading={saveName.isPending} onPress={submit} />
+      <Button label={t("common.continue")} loading={saveName.isPending} onPress={submitForm} />
       <Button
         variant="link"
         label={t("auth.signOut.action")}

@@ -42,7 +42,7 @@ export function LocationSettingsScreen() {
   const { discardSheet, allowLeave } = useDiscardGuard(formState.isDirty);
   const header = <DetailHeader title={t("geofence.title")} subtitle={location.name} />;
 
-  const save = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     updateLocation.mutate(toLocationUpdate(values), {
       onSuccess() {
         toast.success(t("geofence.saved"));
@@ -65,7 +65,11 @@ export function LocationSettingsScreen() {
       scroll
       header={header}
       footer={
-        <Button label={t("geofence.save")} loading={updateLocation.isPending} onPress={save} />
+        <Button
+          label={t("geofence.save")}
+          loading={updateLocation.isPending}
+          onPress={submitForm}
+        />
       }
     >
       {!hasPin && (

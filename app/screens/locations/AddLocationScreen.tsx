@@ -36,7 +36,7 @@ export function AddLocationScreen() {
   const { field: timezone } = useController({ control, name: "timezone" });
   const { field: language } = useController({ control, name: "language" });
   const { discardSheet } = useDiscardGuard(formState.isDirty);
-  const submit = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     createLocation.mutate(values, { onError: toast.reportError }),
   );
 
@@ -49,7 +49,7 @@ export function AddLocationScreen() {
         <Button
           label={t("auth.createBusiness.action")}
           loading={createLocation.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

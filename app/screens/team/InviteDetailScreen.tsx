@@ -19,7 +19,7 @@ export function InviteDetailScreen({ route }: StaticScreenProps<{ inviteId: stri
   const { t } = useTranslation();
   const toast = useToast();
   const { location, business } = useMembership();
-  const nowMs = useNow();
+  const now = useNow();
   const query = useInvites();
   const invite = query.data?.find(({ id }) => id === route.params.inviteId);
 
@@ -40,7 +40,7 @@ export function InviteDetailScreen({ route }: StaticScreenProps<{ inviteId: stri
       header={<DetailHeader title={t("team.invite.title")} subtitle={location.name} />}
       footer={
         invite &&
-        getInviteState(invite, nowMs) !== "expired" && (
+        getInviteState(invite, now) !== "expired" && (
           <Button
             label={t("team.invite.share")}
             icon="share"
@@ -52,7 +52,7 @@ export function InviteDetailScreen({ route }: StaticScreenProps<{ inviteId: stri
       <QueryBoundary query={query} skeleton={<Skeleton shape="detail" />}>
         {() =>
           invite ? (
-            <InviteDetails invite={invite} nowMs={nowMs} timezone={location.timezone} />
+            <InviteDetails invite={invite} now={now} timeZone={location.timezone} />
           ) : (
             <EmptyState
               icon="mail"

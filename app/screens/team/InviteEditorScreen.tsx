@@ -2,7 +2,6 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { Controller, useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 
 import { DetailHeader } from "@/components/navigation/DetailHeader";
 import { PlanLimitBanner } from "@/components/plans/PlanLimitBanner";
@@ -19,17 +18,7 @@ import { useDiscardGuard } from "@/hooks/forms/use-discard-guard";
 import { usePlanUsage } from "@/hooks/plans/use-plan";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useCreateInvite } from "@/hooks/team/use-invites";
-import { createEmailSchema } from "@/lib/email-schema";
-import { ROLES } from "@/lib/team/members";
-import { roleTagsSchema } from "@/lib/team/role-tags";
-
-const INVITE_METHODS = ["email", "code"] as const;
-
-const sharedFields = { role: z.enum(ROLES), roleTags: roleTagsSchema };
-const inviteSchema = z.discriminatedUnion("method", [
-  z.object({ ...sharedFields, method: z.literal("email"), email: createEmailSchema() }),
-  z.object({ ...sharedFields, method: z.literal("code"), email: z.string().transform(() => null) }),
-]);
+import { INVITE_METHODS, inviteFormSchema } from "@/lib/team/invite-form";
 
 export function InviteEditorScreen() {
   const { t } = useTranslation();
@@ -45,13 +34,13 @@ export function InviteEditorScreen() {
       role: "staff",
       roleTags: { selected: [], draft: "" },
     },
-    resolver: zodResolver(inviteSchema),
+    resolver: zodResolver(inviteFormSchema),
   });
   const { field: method } = useController({ control, name: "method" });
   const isByEmail = method.value === "email";
   const { discardSheet, allowLeave } = useDiscardGuard(formState.isDirty);
 
-  const submit = handleSubmit(({ email, role, roleTags }) =>
+  const submitForm = handleSubmit(({ email, role, roleTags }) =>
     createInvite.mutate(
       { email, role, roleTags },
       {
@@ -73,7 +62,7 @@ export function InviteEditorScreen() {
         <Button
           label={t(isByEmail ? "team.invite.send" : "team.invite.createCode")}
           loading={createInvite.isPending}
-          onPress={submit}
+          onPress={submitForm}
         />
       }
     >

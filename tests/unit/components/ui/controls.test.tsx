@@ -8,7 +8,7 @@ import { ProgressBar } from "@/components/ui/ProgressBar";
 import { Stepper } from "@/components/ui/Stepper";
 import { Text } from "@/components/ui/Text";
 import { FakeDateTimePicker } from "@/dev/adapters/FakeDateTimePicker";
-import { AdaptersProvider } from "@/lib/adapters/context";
+import { AdaptersContext } from "@/lib/adapters/context";
 import type { Adapters } from "@/lib/adapters/types";
 
 const pressButton = (name: string | RegExp) =>
@@ -92,8 +92,8 @@ describe("DayStepper", () => {
   function renderDayStepper(dateTimePickerPresentation = "inline") {
     const onChange = jest.fn();
     render(
-      <AdaptersProvider
-        adapters={{ DateTimePicker: FakeDateTimePicker, dateTimePickerPresentation } as Adapters}
+      <AdaptersContext
+        value={{ DateTimePicker: FakeDateTimePicker, dateTimePickerPresentation } as Adapters}
       >
         <DayStepper
           value="2027-01-11"
@@ -101,7 +101,7 @@ describe("DayStepper", () => {
           maximumDate="2027-01-11"
           onChange={onChange}
         />
-      </AdaptersProvider>,
+      </AdaptersContext>,
     );
     return onChange;
   }
