@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   outcome: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
+    flexBasis: 150,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

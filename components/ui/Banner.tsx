@@ -77,7 +77,7 @@ export function Banner({
   return (
     <View role={isAlert ? "alert" : undefined} style={bannerStyle}>
       {content}
-      {action && <Button {...action} variant="link" size="small" />}
+      {action && <Button {...action} variant="link" size="small" style={styles.action} />}
     </View>
   );
 }
@@ -95,13 +95,15 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 220,
+    flexBasis: 200,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.md - 1,
   },
+  // Wrapped under the message, the touch target overlaps the padding between them.
+  action: { marginVertical: -spacing.xs },
   texts: { flex: 1 },
   pressed: { opacity: opacity.pressed },
 });

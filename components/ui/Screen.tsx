@@ -21,6 +21,7 @@ import { colors, spacing, type TextTone } from "@/lib/theme";
 
 import type { IconName } from "./Icon";
 import { IconText } from "./IconText";
+import { useToastClearance } from "./ToastProvider";
 
 type FooterHint = { text: string; icon?: IconName; tone?: TextTone; position?: "above" | "below" };
 
@@ -55,6 +56,7 @@ export function Screen({
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const refreshProps = usePullToRefresh(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastClearance((tabBarHeight ?? 0) + (footer ? footerHeight : 0));
 
   // A tab bar already covers the bottom safe area.
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCloseOnBlur } from "@/hooks/use-close-on-blur";
 import { useEntranceOffset } from "@/hooks/use-entrance-offset";
-import { colors, radius, spacing } from "@/lib/theme";
+import { colors, radius, sizes, spacing } from "@/lib/theme";
 import { runAfterWindowFocus } from "@/lib/window-focus";
 
 import { IconButton } from "./IconButton";
@@ -151,12 +151,12 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: {
     flexDirection: "row",
-    alignItems: "center",
+    alignItems: "flex-start",
     gap: spacing.md,
     padding: spacing.gutter,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, justifyContent: "center", minHeight: sizes.touchTarget },
   body: { flexShrink: 1 },
   padded: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   // With a row's own padding, this adds up to the gutter.

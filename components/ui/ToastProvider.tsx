@@ -1,3 +1,4 @@
+import { NavigationContext } from "@react-navigation/native";
 import {
   createContext,
   type ReactNode,
@@ -20,8 +21,8 @@ import { Toast, type ToastProps } from "./Toast";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
-/** The height of a tab bar, or of a footer with a hint. */
-const BOTTOM_CLEARANCE = 112;
+/** The height of a composer, which is not a screen's footer. */
+const MIN_CLEARANCE = 68;
 
 type ShowToast = (message: string, options?: Pick<ToastProps, "action">) => void;
 type ToastApi = Record<ToastProps["kind"], ShowToast> & {
@@ -37,15 +38,30 @@ type OutletState = {
 
 const [ToastApiContext, useToast] = createRequiredContext<ToastApi>("ToastApiContext");
 const OutletContext = createContext<OutletState | null>(null);
+const ClearanceContext = createContext<((clearance: number) => void) | null>(null);
 
 export { useToast };
+
+/** While the calling screen has the focus, keeps toasts `clearance` points above the bottom edge. */
+export function useToastClearance(clearance: number): void {
+  const navigation = useContext(NavigationContext);
+  const setClearance = useContext(ClearanceContext);
+
+  useEffect(() => {
+    const reportClearance = () => setClearance?.(clearance);
+    if (navigation?.isFocused() ?? true) reportClearance();
+    return navigation?.addListener("focus", reportClearance);
+  }, [clearance, navigation, setClearance]);
+}
 
 /** Shows one toast at a time; a new one replaces it. */
 export function ToastProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastProps | null>(null);
   const [outletIds, setOutletIds] = useState<string[]>([]);
+  const [clearance, setClearance] = useState(0);
   const activeOutletId = outletIds.at(-1);
+  const bottom = Math.max(clearance, insets.bottom + MIN_CLEARANCE) + spacing.sm;
 
   const api = useMemo(() => {
     const createShow =
@@ -78,12 +94,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastApiContext value={api}>
-      <OutletContext value={{ toast, activeOutletId, setOutletIds }}>{children}</OutletContext>
+      <OutletContext value={{ toast, activeOutletId, setOutletIds }}>
+        <ClearanceContext value={setClearance}>{children}</ClearanceContext>
+      </OutletContext>
       {toast && activeOutletId === undefined && (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          style={[styles.outlet, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
-        >
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.outlet, { bottom }]}>
           <Toast key={toast.message} {...toast} />
         </KeyboardStickyView>
       )}

@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 import { HandbookView } from "@/components/handbook/HandbookView";
 import { LocationHeader } from "@/components/navigation/LocationHeader";
 import { QueryBoundary } from "@/components/query/QueryBoundary";
-import { Button, type ButtonProps } from "@/components/ui/Button";
+import type { ButtonProps } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useProcedures } from "@/hooks/handbook/use-procedures";
@@ -21,11 +22,11 @@ export function HandbookScreen() {
   const hasProcedures = Boolean(query.data?.length);
   const audience = isManager ? "manager" : "staff";
 
-  const addAction: ButtonProps = {
+  const addAction = {
     label: t("handbook.list.add"),
     icon: "plus",
     onPress: () => navigation.navigate("ProcedureEditor", {}),
-  };
+  } as const;
   const askAction: ButtonProps = {
     label: t("handbook.list.ask"),
     icon: "message-circle",
@@ -37,8 +38,12 @@ export function HandbookScreen() {
       padded={false}
       scroll={!hasProcedures}
       onRefresh={query.refetch}
-      header={<LocationHeader title={t("handbook.title")} />}
-      footer={isManager && hasProcedures && <Button {...addAction} />}
+      header={
+        <LocationHeader
+          title={t("handbook.title")}
+          actions={isManager && hasProcedures && <IconButton {...addAction} variant="brand" />}
+        />
+      }
     >
       <QueryBoundary query={query} skeleton={<Skeleton padded count={6} />}>
         {(procedures) =>

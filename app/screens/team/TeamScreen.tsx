@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from "@react-navigation/native";
+import { type StaticScreenProps, useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +11,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useTeam } from "@/hooks/team/use-team";
+import { useSelectedDay } from "@/hooks/use-selected-day";
 import { spacing } from "@/lib/theme";
 
 const TEAM_VIEWS = ["attendance", "members"] as const;
@@ -19,6 +20,8 @@ type TeamView = (typeof TEAM_VIEWS)[number];
 
 export function TeamScreen({ route }: StaticScreenProps<{ view?: TeamView } | undefined>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const daySelection = useSelectedDay();
   const team = useTeam();
   const [chosenView, setChosenView] = useState(route.params?.view);
   const [isAddSheetVisible, setAddSheetVisible] = useState(false);
@@ -31,6 +34,13 @@ export function TeamScreen({ route }: StaticScreenProps<{ view?: TeamView } | un
     setAddSheetVisible(true);
   }
 
+  const addAction = showsMembers
+    ? { label: t("team.add.title"), onPress: openAddSheet }
+    : {
+        label: t("shifts.editor.addTitle"),
+        onPress: () => navigation.navigate("AddShift", { day: daySelection.day }),
+      };
+
   return (
     <Screen
       scroll={showsMembers}
@@ -41,14 +51,8 @@ export function TeamScreen({ route }: StaticScreenProps<{ view?: TeamView } | un
           <LocationHeader
             title={t("team.title")}
             actions={
-              showsMembers &&
-              !team.isEmpty && (
-                <IconButton
-                  icon="plus"
-                  variant="brand"
-                  label={t("team.add.title")}
-                  onPress={openAddSheet}
-                />
+              !(showsMembers && team.isEmpty) && (
+                <IconButton icon="plus" variant="brand" {...addAction} />
               )
             }
           />
@@ -62,7 +66,11 @@ export function TeamScreen({ route }: StaticScreenProps<{ view?: TeamView } | un
         </>
       }
     >
-      {showsMembers ? <MembersView team={team} onAdd={openAddSheet} /> : <AttendanceView />}
+      {showsMembers ? (
+        <MembersView team={team} onAdd={openAddSheet} />
+      ) : (
+        <AttendanceView {...daySelection} />
+      )}
       <AddMemberSheet visible={isAddSheetVisible} onClose={() => setAddSheetVisible(false)} />
     </Screen>
   );

@@ -10,8 +10,8 @@ from crewmark.notifications.outbox import notify_members
 
 # The note comes last, because a long body is truncated.
 FAILURE_BODY = LocalizedText(
-    en="{value} °C, allowed {min} to {max} °C. {name}, {time:%Y-%m-%d %H:%M}. {note}",
-    lt="{value} °C, leidžiama nuo {min} iki {max} °C. {name}, {time:%Y-%m-%d %H:%M}. {note}",
+    en="{value} °C, allowed {min} to {max} °C. {name}, {time}. {note}",
+    lt="{value} °C, leidžiama nuo {min} iki {max} °C. {name}, {time}. {note}",
 )
 
 
@@ -20,13 +20,16 @@ def format_failure_body(language: str, log: TempLog, member: CurrentMember) -> s
         text = f"{value_c:g}".replace("-", "−")
         return text.replace(".", ",") if language == "lt" else text
 
+    logged_at = member.calendar.to_local(log.logged_at)
+    # A reading made offline can arrive days later.
+    is_same_day = logged_at.date() == member.calendar.to_local(log.created_at).date()
     body = FAILURE_BODY.format(
         language,
         value=format_celsius(log.value_c),
         min=format_celsius(log.min_c),
         max=format_celsius(log.max_c),
         name=member.display_name,
-        time=member.calendar.to_local(log.logged_at),
+        time=logged_at.strftime("%H:%M" if is_same_day else "%Y-%m-%d %H:%M"),
         note=log.note,
     )
     # The outbox formats the body again, as a template.

@@ -25,9 +25,10 @@ HOURS_EXPLANATION = LocalizedText(
     "Hours are decimal: 7.50 is 7 h 30 min. A shift belongs to the business day of its clock-in. "
     "Hours awaiting review are totaled separately, and open and voided shifts are in no total. "
     "Totals are summed before rounding.",
-    "Valandos dešimtainės: 7,50 yra 7 val. 30 min. Pamaina priskiriama darbo dienai, kurią "
+    "Valandos rodomos dešimtaine trupmena: 7,50 yra 7 val. 30 min. "
+    "Pamaina priskiriama darbo dienai, kurią "
     "prasidėjo. Peržiūros laukiančios valandos sumuojamos atskirai, o nebaigtos ir anuliuotos "
-    "pamainos neskaičiuojamos. Apvalinama tik susumavus.",
+    "pamainos neįskaitomos. Apvalinama tik susumavus.",
 )
 CLOCK_IN = LocalizedText("Clock-in", "Pradžia")
 CLOCK_OUT = LocalizedText("Clock-out", "Pabaiga")
@@ -51,7 +52,7 @@ TASKS_TITLE = LocalizedText("Task report", "Užduočių ataskaita")
 TASKS_EXPLANATION = LocalizedText(
     "Times are local. “Received” is shown when a completion reached the server more than "
     "10 minutes after it was made.",
-    "Laikas vietinis. „Gauta“ rodoma, kai įrašas serverį pasiekė daugiau nei po 10 minučių.",
+    "Laikas vietinis. „Gauta“ rodoma, kai įrašas serverį pasiekė vėliau nei po 10 minučių.",
 )
 TASKS = LocalizedText("Tasks", "Užduotys")
 TASK = LocalizedText("Task", "Užduotis")
@@ -89,7 +90,7 @@ COMPLIANCE_EXPLANATION = LocalizedText(
     "more than 10 minutes after it was made.",
     "Matavimai nekeičiami ir netrinami; prie kiekvieno nurodytos tuo metu galiojusios ribos. "
     "Klaidingu pažymėtas matavimas rodomas, bet neskaičiuojamas. „Gauta“ rodoma, kai įrašas "
-    "serverį pasiekė daugiau nei po 10 minučių.",
+    "serverį pasiekė vėliau nei po 10 minučių.",
 )
 RECORD_TYPE = LocalizedText("Type", "Rūšis")
 SUBJECT = LocalizedText("Unit or check", "Įranga arba patikra")
