@@ -34,3 +34,14 @@ export function deleteFile(file: LocalFile): void {
   const { parentDirectory } = resolveFile(file);
   if (parentDirectory.exists) parentDirectory.delete();
 }
+
+/** Deletes a library's temporary file. A URI outside the cache directory may be the user's own. */
+export function deleteTemporaryFile(uri: string): void {
+  if (!uri.startsWith(Paths.cache.uri)) return;
+  try {
+    new File(uri).delete();
+  } catch (error) {
+    // The system purges the cache directory eventually.
+    console.warn(error);
+  }
+}

@@ -2,7 +2,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
 import type { LocalPhoto, PhotoResult, PhotosAdapter } from "../types";
-import { importFile } from "./local-files";
+import { deleteTemporaryFile, importFile } from "./local-files";
 
 const MAXIMUM_EDGE_PX = 1600;
 const JPEG_QUALITY = 0.8;
@@ -67,6 +67,8 @@ async function storePhoto(sourceUri: string): Promise<LocalPhoto> {
       name: "photo.jpg",
       mimeType: "image/jpeg",
     });
+    // The full-size copy has the position in its metadata, and would outlive signing out.
+    deleteTemporaryFile(sourceUri);
     return { ...file, width, height };
   } finally {
     image.release();

@@ -1,3 +1,4 @@
+import { File, Paths } from "expo-file-system";
 import { ImageManipulator } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 
@@ -61,6 +62,25 @@ test.each([
 
   expect(await photos.takePhoto()).toEqual({ status });
 });
+
+test.each([
+  ["cache", false],
+  ["document", true],
+] as const)(
+  "an original in the %s directory has exists %s afterwards",
+  async (directory, exists) => {
+    const original = new File(Paths[directory], "original.heic");
+    original.create();
+    picker.launchCameraAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: original.uri }],
+    });
+
+    await photos.takePhoto();
+
+    expect(original.exists).toBe(exists);
+  },
+);
 
 test("closing the library cancels", async () => {
   picker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
