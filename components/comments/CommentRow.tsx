@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
@@ -40,6 +41,11 @@ export type RowContext = {
 };
 
 type CommentRowProps = { row: CommentRowData; isHighlighted: boolean; context: RowContext };
+
+/** Any change to the thread rebuilds every row, so rows are compared by content. */
+function arePropsEqual(previous: CommentRowProps, next: CommentRowProps): boolean {
+  return replaceEqualDeep(previous, next) === previous;
+}
 
 export const CommentRow = memo(function CommentRow({
   row,
@@ -158,7 +164,7 @@ export const CommentRow = memo(function CommentRow({
       </Pressable>
     </SwipeToReply>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet } from "react-native";
 
@@ -24,6 +24,13 @@ type TaskSectionListProps = {
   footer?: ReactElement;
   onRefresh: () => unknown;
 };
+
+type TaskRowProps = { task: Task; getCardProps: ReturnType<typeof useTaskCardProps> };
+
+/** Memoized, because the list stays mounted under a task's screen and renders on every check. */
+const TaskRow = memo(function TaskRow({ task, getCardProps }: TaskRowProps) {
+  return <TaskCard {...getCardProps(task)} style={styles.card} />;
+});
 
 /** Overdue tasks first, then a group for each due time, then the finished ones, collapsed. */
 export function TaskSectionList({ tasks, header, footer, onRefresh }: TaskSectionListProps) {
@@ -76,7 +83,7 @@ export function TaskSectionList({ tasks, header, footer, onRefresh }: TaskSectio
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       renderSectionHeader={({ section }) => renderHeader(section)}
-      renderItem={({ item }) => <TaskCard {...getCardProps(item)} style={styles.card} />}
+      renderItem={({ item }) => <TaskRow task={item} getCardProps={getCardProps} />}
     />
   );
 }

@@ -1,3 +1,5 @@
+import { useCallback } from "react";
+
 import { useEnqueue } from "@/hooks/offline-queue/use-offline-queue";
 import { useMembership } from "@/hooks/session/use-membership";
 import type { TaskAction } from "@/lib/tasks/changes";
@@ -9,6 +11,9 @@ import { taskWrite } from "./queued-writes";
 export function useQueueTaskAction() {
   const enqueue = useEnqueue(taskWrite);
   const timeZone = useMembership().location.timezone;
-  return async (task: Task, action: TaskAction) =>
-    (await enqueue(task.id, { ...action, taskTitle: task.title, timeZone })) !== null;
+  return useCallback(
+    async (task: Task, action: TaskAction) =>
+      (await enqueue(task.id, { ...action, taskTitle: task.title, timeZone })) !== null,
+    [enqueue, timeZone],
+  );
 }

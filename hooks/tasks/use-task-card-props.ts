@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useToast } from "@/components/ui/ToastProvider";
@@ -18,18 +19,26 @@ export function useTaskCardProps() {
   const today = useBusinessDay();
   const queueAction = useQueueTaskAction();
 
-  async function completeTask(task: Task) {
-    if (!(await queueAction(task, { kind: "complete" }))) return;
-    toast.success(t("tasks.completed", { title: task.title }), {
-      action: { label: t("common.undo"), onPress: () => void queueAction(task, { kind: "undo" }) },
-    });
-  }
+  return useCallback(
+    (task: Task) => {
+      async function completeTask() {
+        if (!(await queueAction(task, { kind: "complete" }))) return;
+        toast.success(t("tasks.completed", { title: task.title }), {
+          action: {
+            label: t("common.undo"),
+            onPress: () => void queueAction(task, { kind: "undo" }),
+          },
+        });
+      }
 
-  return (task: Task) => ({
-    task,
-    viewer,
-    onPress: () => navigation.navigate("TaskDetail", { taskId: task.id }),
-    onComplete:
-      canWorkOn(task, today) && !hasRequirements(task) ? () => void completeTask(task) : undefined,
-  });
+      return {
+        task,
+        viewer,
+        onPress: () => navigation.navigate("TaskDetail", { taskId: task.id }),
+        onComplete:
+          canWorkOn(task, today) && !hasRequirements(task) ? () => void completeTask() : undefined,
+      };
+    },
+    [navigation, queueAction, t, toast, today, viewer],
+  );
 }

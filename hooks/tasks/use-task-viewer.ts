@@ -1,8 +1,14 @@
+import { useMemo } from "react";
+
 import { useMembership } from "@/hooks/session/use-membership";
 import { useNow } from "@/hooks/use-now";
 import type { TaskViewer } from "@/lib/tasks/labels";
 
 export function useTaskViewer(): TaskViewer {
   const { id, location } = useMembership();
-  return { membershipId: id, timeZone: location.timezone, now: useNow() };
+  const now = useNow();
+  return useMemo(
+    () => ({ membershipId: id, timeZone: location.timezone, now }),
+    [id, location.timezone, now],
+  );
 }
