@@ -1,8 +1,9 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 
-import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
-import { signInManager } from "@/tests/support/task-planning";
+import { fillField, press, setUpServer } from "@/tests/support/app";
+import { signInManager } from "@/tests/support/member";
+import { openFromMore, waitForTextRemoval } from "@/tests/support/steps";
 
 const server = setUpServer();
 
@@ -10,9 +11,7 @@ const server = setUpServer();
 jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 async function openLibrary() {
-  await launchApp(server, "manager@example.com");
-  await press("More", "tab");
-  await press("Checklists");
+  await openFromMore(server, "manager@example.com", "Checklists");
 }
 
 async function openOvenCare() {
@@ -70,7 +69,7 @@ test("a paste past 100 items is refused and stays in the field", async () => {
 
   expect(await screen.findByText("A checklist can have up to 100 steps.")).toBeVisible();
   expect(screen.getByLabelText("New step").props.value).toBe(text);
-  expect(screen.queryByLabelText("Step 3")).toBeNull();
+  expect(screen.queryByLabelText("Step 3")).not.toBeOnTheScreen();
 });
 
 test("the move buttons reorder items and keep their ids", async () => {
@@ -130,6 +129,6 @@ test("an unused checklist is deleted", async () => {
   await press("Delete: Oven care");
   await press("Delete");
 
-  await waitFor(() => expect(screen.queryByText("Oven care")).not.toBeOnTheScreen());
+  await waitForTextRemoval("Oven care");
   expect(await (await signInManager(server)).findChecklist("Oven care")).toBeUndefined();
 });

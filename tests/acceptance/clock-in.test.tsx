@@ -1,13 +1,12 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import * as Haptics from "expo-haptics";
 
-import { createPhone, launchApp, press, setUpServer } from "@/tests/support/app";
-import { addMember, createUnpinnedBusiness, signInMember } from "@/tests/support/shifts";
+import { createPhone, launchApp, type Phone, press, setUpServer } from "@/tests/support/app";
+import { addMember, createUnpinnedBusiness } from "@/tests/support/business";
+import { signInMember } from "@/tests/support/member";
 
 const STAFF = "staff@example.com";
 const server = setUpServer();
-
-type Phone = Awaited<ReturnType<typeof createPhone>>;
 
 async function openClockScreen(arrange: (phone: Phone) => void = () => {}, email = STAFF) {
   const phone = await createPhone(server, email);
@@ -15,6 +14,7 @@ async function openClockScreen(arrange: (phone: Phone) => void = () => {}, email
   await phone.launch();
   await press("Clock in");
   await screen.findByText("Your location is read only when you clock in or out.");
+  await server.rewindClock();
   return phone;
 }
 
@@ -91,21 +91,21 @@ test("the first visit explains before the system asks, and a refusal can be take
 test.each<[string, (phone: Phone) => void, string]>([
   [
     "Your phone's location is off",
-    (p) => p.controls.setLocationServicesEnabled(false),
+    ({ controls }) => controls.setLocationServicesEnabled(false),
     "Open settings",
   ],
   [
     "Turn on Precise Location",
-    (p) => p.controls.setPermission("location", "approximate"),
+    ({ controls }) => controls.setPermission("location", "approximate"),
     "Open settings",
   ],
-  ["Your position is simulated", (p) => p.controls.setMocked(true), "Retry"],
+  ["Your position is simulated", ({ controls }) => controls.setMocked(true), "Retry"],
 ])("%s replaces Clock in with its own action", async (title, arrange, actionLabel) => {
   await openClockScreen(arrange);
 
   expect(await screen.findByText(title)).toBeVisible();
   expect(screen.getByRole("button", { name: actionLabel })).toBeEnabled();
-  expect(screen.queryByRole("button", { name: "Clock in" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Clock in" })).not.toBeOnTheScreen();
 });
 
 test.each([101, null])("an accuracy of %p blocks clock-in", async (accuracyM) => {

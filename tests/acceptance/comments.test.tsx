@@ -5,13 +5,8 @@ import { openBrowserAsync } from "expo-web-browser";
 import * as commentActions from "@/lib/comments/actions";
 import { createPhone, fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { findDemoThread } from "@/tests/support/demo-thread";
-import {
-  chooseAction,
-  COMPOSER,
-  openThread,
-  sendComment,
-  waitUntilGone,
-} from "@/tests/support/thread-screen";
+import { waitForTextRemoval } from "@/tests/support/steps";
+import { chooseAction, COMPOSER, openThread, sendComment } from "@/tests/support/thread-screen";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
 
@@ -19,12 +14,12 @@ const server = setUpServer();
 const MARTAS_TEXT = "Engineer comes at 14:00. Use the right one.";
 
 test("a conversation survives going offline and a restart, and each comment arrives once", async () => {
-  const { marta, thread, controls, restart } = await openThread(server);
+  const { marta, thread, controls, restartApp } = await openThread(server);
   await thread.post("How is the grind?");
   await chooseAction("How is the grind?", "Reply");
   await screen.findByRole("button", { name: "Cancel the reply" });
   await sendComment("A bit slow");
-  await waitUntilGone("Sending…");
+  await waitForTextRemoval("Sending…");
 
   controls.setOnline(false);
   await press("Add a photo");
@@ -33,12 +28,12 @@ test("a conversation survives going offline and a restart, and each comment arri
   await sendComment("Here is the puck");
   await sendComment("Shall I go coarser?");
   await thread.post("Send me a photo");
-  await restart();
+  await restartApp();
   expect(await screen.findAllByText("Waiting for a connection")).toHaveLength(2);
 
   controls.setOnline(true);
   await screen.findByText("Send me a photo");
-  await waitUntilGone(/Waiting for a connection|Sending…|Uploading/);
+  await waitForTextRemoval(/Waiting for a connection|Sending…|Uploading/);
   const comments = (await thread.load()).items.slice(4);
   expect(comments).toMatchObject([
     { text: "How is the grind?" },
@@ -76,7 +71,7 @@ test("a pending comment can be removed", async () => {
   await chooseAction("Wrong task", "Remove");
   await screen.findByText("Remove this unsent comment?");
   await press("Remove");
-  await waitUntilGone("Wrong task");
+  await waitForTextRemoval("Wrong task");
   controls.setOnline(true);
 
   await waitFor(async () => expect((await thread.listTexts()).slice(4)).toEqual(["Right task"]));
@@ -106,7 +101,7 @@ test("another person's edit, reaction and deletion appear on the open thread", a
 
   await marta.delete(`/comments/${id}`);
   await screen.findByText("Comment deleted");
-  expect(screen.queryByText("At one")).toBeNull();
+  expect(screen.queryByText("At one")).not.toBeOnTheScreen();
 });
 
 test("the thread opens at the New divider and is marked read", async () => {
@@ -131,19 +126,19 @@ test("reading a thread clears the unread count on Task detail and on the task's 
   await screen.findByText("Seen by Marta and Jonas");
   const includeHiddenElements = true;
   await waitFor(() =>
-    expect(screen.getAllByText("2 new", { includeHiddenElements })).toHaveLength(1),
+    expect(screen.getAllByText("2 new", { includeHiddenElements }).length).toBe(1),
   );
 
   await press("Back");
   await press("Back");
   await screen.findByRole("tab", { name: "More" });
-  await waitUntilGone("2 new");
+  await waitForTextRemoval("2 new");
 });
 
 test("a draft survives a restart", async () => {
-  const { restart } = await openThread(server);
+  const { restartApp } = await openThread(server);
   await fillField(COMPOSER, "Half a thought");
-  await restart();
+  await restartApp();
 
   expect(await screen.findByDisplayValue("Half a thought")).toBeVisible();
 });
@@ -216,15 +211,14 @@ test("a screen reader can run a comment's actions", async () => {
 });
 
 test("a comment marked Show next time is pinned on the next instance", async () => {
-  const { marta, thread } = await openThread(server, "Close the till");
+  const { marta } = await openThread(server, "Close the till");
   expect(await screen.findByText(/We are low on €1 coins/)).toBeVisible();
 
   await fillField(COMPOSER, "The safe sticks");
   await press("Show next time", "checkbox");
   await press("Send");
 
-  const { items } = await marta.get(`/tasks?locationId=${thread.locationId}&day=2027-01-12`);
-  const next = items.find((task: { title: string }) => task.title === "Close the till");
+  const next = await marta.findTask("Close the till", "2027-01-12");
   await waitFor(async () =>
     expect((await marta.get(`/tasks/${next.id}/comments`)).pinned).toMatchObject([
       { text: "The safe sticks" },

@@ -1,16 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
+import { requestCode } from "@/tests/support/steps";
 
 const server = setUpServer({ demo: false });
 
 test("acceptance check 1: a new owner lands on Location settings, then is prompted to add", async () => {
   await launchApp(server);
-  await fillField("Email", "nida@example.com");
-  await press("Email me a code");
-  await screen.findByText("Check your email");
-  const [mail] = await server.getMail("nida@example.com");
-  await fillField("Code", mail.text.match(/\d{6}/)[0]);
+  await fillField("Code", await requestCode(server, "nida@example.com"));
   await fillField("Full name", "Nida Šimkutė");
   await press("Continue");
   await press(/Create business/);

@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
+import { signInManager } from "@/tests/support/member";
+import { openFromMore, waitForTextRemoval } from "@/tests/support/steps";
 
 const server = setUpServer();
 
@@ -17,10 +19,8 @@ async function enterReading(unitName: string, text: string) {
 }
 
 async function fetchLatestLog(unitName: string) {
-  const api = await server.signIn("manager@example.com");
-  const [{ locationId }] = (await api.get("/me")).memberships;
-  const { items } = await api.get(`/temperature-units?locationId=${locationId}`);
-  return items.find(({ name }: { name: string }) => name === unitName).recentLogs[0];
+  const units = await (await signInManager(server)).listItems("/temperature-units");
+  return units.find(({ name }) => name === unitName).recentLogs[0];
 }
 
 async function countAlerts() {
@@ -28,7 +28,7 @@ async function countAlerts() {
   return pushes.filter(({ title }) => title === "Temperature out of range: Display fridge").length;
 }
 
-test("check 11: a 0–5 °C fridge logged at 8 °C is a fail, and managers are notified", async () => {
+test("acceptance check 11: a 0–5 °C fridge logged at 8 °C is a fail, and managers are notified", async () => {
   await openFoodSafetyAsStaff();
   await enterReading("Display fridge", "8");
   expect(await screen.findByText("Fail: too warm.")).toBeOnTheScreen();
@@ -72,21 +72,19 @@ test("a fail logged offline warns, survives a restart and alerts once", async ()
   await fillField("Corrective action", "Unplugged");
   await press("Save and notify managers");
   // On the unit's card and in a toast.
-  await waitFor(() => expect(screen.getAllByText("Not sent yet. Tell a manager.")).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText("Not sent yet. Tell a manager.").length).toBe(2));
 
   await phone.launch();
   await act(() => phone.controls.setOnline(true));
   await press("Food safety", "tab");
 
   expect(await screen.findByText("Managers notified. “Unplugged”")).toBeOnTheScreen();
-  expect(screen.queryByText("Not sent yet. Tell a manager.")).toBeNull();
+  await waitForTextRemoval("Not sent yet. Tell a manager.");
   await waitFor(async () => expect(await countAlerts()).toBe(2));
 });
 
 test("a manager marks a reading as a mistake, and it stays in the history", async () => {
-  await launchApp(server, "manager@example.com");
-  await press("More", "tab");
-  await press(/^Food safety/);
+  await openFromMore(server, "manager@example.com", /^Food safety/);
   await press("History: Milk fridge");
   await press(/^Mark as a mistake: 8\.0/);
   await fillField("Reason", "Wrong probe");

@@ -5,7 +5,7 @@ import { launchApp, press, setUpServer } from "@/tests/support/app";
 
 const server = setUpServer();
 /** The server first has to start a worker process. */
-const IMPORT_WAIT = { timeout: 40_000 };
+const IMPORT_WAIT_OPTIONS = { timeout: 40_000 };
 
 async function openEditor() {
   const phone = await launchApp(server, "manager@example.com");
@@ -25,7 +25,9 @@ test("a document opens as an editable draft", async () => {
   await openEditor();
   await press(/Upload a document/);
 
-  expect(await screen.findByDisplayValue("Descaling the kettle", {}, IMPORT_WAIT)).toBeVisible();
+  expect(
+    await screen.findByDisplayValue("Descaling the kettle", {}, IMPORT_WAIT_OPTIONS),
+  ).toBeVisible();
   expect(screen.getByDisplayValue(/^1\. Unplug the kettle/)).toBeVisible();
 });
 
@@ -37,7 +39,7 @@ test.each([
   controls.setNextDocument(createTextFile(name, "Not a document", "application/octet-stream"));
   await press(/Upload a document/);
 
-  expect(await screen.findByText(expectedMessage, {}, IMPORT_WAIT)).toBeVisible();
+  expect(await screen.findByText(expectedMessage, {}, IMPORT_WAIT_OPTIONS)).toBeVisible();
 });
 
 test("an English voice note becomes steps to check against the recording", async () => {
@@ -45,7 +47,7 @@ test("an English voice note becomes steps to check against the recording", async
   await recordVoice();
   await press("Turn into a draft");
 
-  await screen.findByText("Check this against the recording", {}, IMPORT_WAIT);
+  await screen.findByText("Check this against the recording", {}, IMPORT_WAIT_OPTIONS);
   expect(screen.getByDisplayValue(/^1\. .+ 2\. /)).toBeVisible();
   expect(screen.getByRole("button", { name: "Play the recording" })).toBeVisible();
 });
@@ -57,7 +59,7 @@ test("without an engine for the language, the draft has the recording and says w
   await press("Lietuvių", "radio");
   await press("Turn into a draft");
 
-  await screen.findByText(/no speech recognition for this language/, {}, IMPORT_WAIT);
+  await screen.findByText(/no speech recognition for this language/, {}, IMPORT_WAIT_OPTIONS);
   expect(screen.getByRole("button", { name: "Play the recording" })).toBeVisible();
 });
 

@@ -1,8 +1,8 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { editProcedure, findProcedure } from "@/tests/support/handbook";
+import { waitForStoredText, waitForTextRemoval } from "@/tests/support/steps";
 
 const server = setUpServer();
 const [STAFF, MANAGER] = ["staff@example.com", "manager@example.com"];
@@ -15,7 +15,7 @@ async function openHandbook(email: string, procedureTitle?: string) {
   return phone;
 }
 
-async function findAs(email: string, title: string) {
+async function findProcedureAs(email: string, title: string) {
   return findProcedure(await server.signIn(email), title);
 }
 
@@ -29,11 +29,11 @@ describe("reading", () => {
   test("staff see published procedures and no way to change them", async () => {
     await openHandbook(STAFF);
     await screen.findByText(TILL);
-    expect(screen.queryByText("Setting up the terrace")).toBeNull();
+    expect(screen.queryByText("Setting up the terrace")).not.toBeOnTheScreen();
     await press(new RegExp(TILL));
 
     expect(await screen.findByText("Print the Z report.")).toBeVisible();
-    expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
+    expect(screen.queryByRole("button", { name: "Edit" })).not.toBeOnTheScreen();
   });
 
   test("a procedure opens in the reader's language", async () => {
@@ -46,16 +46,13 @@ describe("reading", () => {
     await openHandbook(STAFF);
     await fillField("Search the handbook", "TIRSCIUS");
 
-    expect(screen.queryByText(TILL)).toBeNull();
+    expect(screen.queryByText(TILL)).not.toBeOnTheScreen();
     expect(await screen.findByText("Atliekų rūšiavimas")).toBeVisible();
   });
 
   test("an opened procedure can be found and read after an offline restart", async () => {
     const phone = await openHandbook(STAFF, TILL);
-    await waitFor(async () => {
-      const values = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-      expect(String(values)).toContain("Count the cash with a second person.");
-    });
+    await waitForStoredText("Count the cash with a second person.");
     phone.controls.setOnline(false);
     await phone.launch();
     await press("Handbook", "tab");
@@ -78,7 +75,7 @@ describe("writing", () => {
     await press("Save version");
 
     expect(await screen.findByText("Up to date")).toBeVisible();
-    expect(await findAs(STAFF, "Descaling")).toMatchObject({
+    expect(await findProcedureAs(STAFF, "Descaling")).toMatchObject({
       bodyMarkdown: "1. Unplug the kettle.",
       versions: [{ title: "Nukalkinimas" }],
     });
@@ -115,7 +112,7 @@ describe("writing", () => {
     await press("Save draft");
 
     await screen.findByText("Draft saved");
-    expect(await findAs(MANAGER, "Descaling")).toMatchObject({ status: "draft" });
+    expect(await findProcedureAs(MANAGER, "Descaling")).toMatchObject({ status: "draft" });
   });
 
   test("an out-of-date version is served again after a review", async () => {
@@ -124,7 +121,7 @@ describe("writing", () => {
     await press("Save version");
 
     await screen.findByText("Up to date");
-    expect((await findAs(STAFF, "Receiving a milk delivery")).versions).toHaveLength(1);
+    expect((await findProcedureAs(STAFF, "Receiving a milk delivery")).versions).toHaveLength(1);
   });
 
   test("unpublishing hides a procedure from staff", async () => {
@@ -133,7 +130,7 @@ describe("writing", () => {
     await press(/Unpublish/);
 
     expect(await screen.findByText(/This is a draft/)).toBeVisible();
-    expect(await findAs(STAFF, TILL)).toBeUndefined();
+    expect(await findProcedureAs(STAFF, TILL)).toBeUndefined();
   });
 
   test("a deleted procedure leaves the list", async () => {
@@ -144,7 +141,7 @@ describe("writing", () => {
     await press("Delete");
 
     await screen.findByText("Giving a refund");
-    await waitFor(() => expect(screen.queryByText(TILL)).toBeNull());
+    await waitForTextRemoval(TILL);
   });
 });
 
@@ -162,13 +159,13 @@ describe("saving over a newer edit", () => {
     await press("Combine both in the editor");
 
     expect(await screen.findByDisplayValue(/Leave €80\..*Leave €120\./s)).toBeVisible();
-    expect((await findAs(STAFF, TILL)).bodyMarkdown).toBe("Leave €80.");
+    expect((await findProcedureAs(STAFF, TILL)).bodyMarkdown).toBe("Leave €80.");
   });
 
   test("can replace the other text", async () => {
     await press("Save mine");
 
     await screen.findByText("Review the out-of-date version");
-    expect((await findAs(STAFF, TILL)).bodyMarkdown).toBe("Leave €120.");
+    expect((await findProcedureAs(STAFF, TILL)).bodyMarkdown).toBe("Leave €120.");
   });
 });

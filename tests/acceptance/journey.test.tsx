@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
+import { requestCode } from "@/tests/support/steps";
 
 const server = setUpServer({ demo: false });
 
@@ -13,11 +14,7 @@ const COMMENT = "Table 4 is wobbly.";
 
 async function signInByCode(email: string) {
   const phone = await launchApp(server);
-  await fillField("Email", email);
-  await press("Email me a code");
-  await screen.findByText("Check your email");
-  const latestMail = (await server.getMail(email)).at(-1);
-  await fillField("Code", latestMail.text.match(/\b\d{6}\b/)[0]);
+  await fillField("Code", await requestCode(server, email));
   return phone;
 }
 

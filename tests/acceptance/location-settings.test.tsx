@@ -2,7 +2,8 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import type { Profile } from "@/lib/api/types";
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
-import { createUnpinnedBusiness } from "@/tests/support/shifts";
+import { createUnpinnedBusiness } from "@/tests/support/business";
+import { openFromMore } from "@/tests/support/steps";
 
 const OWNER = "nida@example.com";
 const server = setUpServer();
@@ -14,22 +15,22 @@ async function openSettings({ hasMap = true } = {}) {
   await press("Location settings");
   await screen.findByText("Set the pin so your team can clock in");
 
-  async function save() {
+  async function saveSettings() {
     await press("Save settings");
     await screen.findByText("Location settings saved");
     return (await owner.get<Profile>("/me")).memberships[0]!.location;
   }
-  return { ...phone, save };
+  return { ...phone, saveSettings };
 }
 
 test("Use my position sets the pin and shows its accuracy, also without a map", async () => {
-  const { controls, save } = await openSettings({ hasMap: false });
+  const { controls, saveSettings } = await openSettings({ hasMap: false });
   expect(screen.getByRole("img", { name: /100.m zone/ })).toBeVisible();
 
   await press("Use my position");
 
   expect(await screen.findByText(/accurate to ± 12 m/)).toBeVisible();
-  expect(await save()).toMatchObject({ lat: 54.6872, lng: 25.2797 });
+  expect(await saveSettings()).toMatchObject({ lat: 54.6872, lng: 25.2797 });
   expect(controls.getState().positionWatcherCount).toBe(0);
 });
 
@@ -43,18 +44,18 @@ test("Use my position says what is missing without the permission", async () => 
 });
 
 test("a tap on the map moves the pin", async () => {
-  const { save } = await openSettings();
+  const { saveSettings } = await openSettings();
 
   fireEvent(screen.getByRole("img", { name: "Map of the clock-in zone" }), "responderRelease", {
     nativeEvent: { locationX: 179, locationY: 0 },
   });
   await screen.findByDisplayValue(/^54\.688/);
 
-  expect((await save()).lat).toBeGreaterThan(54.688);
+  expect((await saveSettings()).lat).toBeGreaterThan(54.688);
 });
 
 test("coordinates with decimal commas are saved with the other settings", async () => {
-  const { save } = await openSettings();
+  const { saveSettings } = await openSettings();
   await fillField("Coordinates", "55,7033, 21,1443");
   await press(/250.m/, "radio");
   await fillField("Location name", "Klaipėda shop");
@@ -62,7 +63,7 @@ test("coordinates with decimal commas are saved with the other settings", async 
   await press("06:00", "radio");
   await screen.findByRole("button", { name: "06:00" });
 
-  expect(await save()).toMatchObject({
+  expect(await saveSettings()).toMatchObject({
     name: "Klaipėda shop",
     lat: 55.7033,
     lng: 21.1443,
@@ -89,10 +90,8 @@ test("leaving with an unsaved pin asks first", async () => {
 });
 
 test("a manager sees the settings but cannot change them", async () => {
-  await launchApp(server, "manager@example.com");
-  await press("More", "tab");
-  await press("Location settings");
+  await openFromMore(server, "manager@example.com", "Location settings");
 
   expect(await screen.findByText("54.6872, 25.2797")).toBeVisible();
-  expect(screen.queryByRole("button", { name: "Save settings" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Save settings" })).not.toBeOnTheScreen();
 });

@@ -1,23 +1,14 @@
 import { screen } from "@testing-library/react-native";
-import { randomUUID } from "node:crypto";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
+import { signInMember } from "@/tests/support/member";
 
 const server = setUpServer();
 
 async function createOwnTaskAtEachLocation(email: string) {
-  const user = await server.signIn(email);
-  for (const { id, location } of (await user.get("/me")).memberships) {
-    await user.post("/task-templates", {
-      id: randomUUID(),
-      locationId: location.id,
-      title: `Inspect ${location.name}`,
-      assigneeId: id,
-      photoRequired: false,
-      startDate: "2027-01-11",
-      dueTime: "09:00",
-      recurrence: { type: "none" },
-    });
+  for (const name of ["Old Town café", "Riverside kiosk"]) {
+    const member = await signInMember(server, email, name);
+    await member.createTemplate(`Inspect ${name}`, { assigneeId: member.membershipId });
   }
 }
 
@@ -43,10 +34,10 @@ test("acceptance check 8: switching location shows its team and tasks without si
 
   await press("Members", "radio");
   expect(await screen.findByText("Oleh Kovalenko")).toBeVisible();
-  expect(screen.queryByText("Tomas Stankus")).toBeNull();
+  expect(screen.queryByText("Tomas Stankus")).not.toBeOnTheScreen();
   await press("Today", "tab");
   expect(await screen.findByText("Inspect Riverside kiosk")).toBeVisible();
-  expect(screen.queryByText("Inspect Old Town café")).toBeNull();
+  expect(screen.queryByText("Inspect Old Town café")).not.toBeOnTheScreen();
 });
 
 test("the overview names who is on shift, and a tap switches location", async () => {

@@ -4,9 +4,10 @@ import { TOKEN_KEY } from "@/lib/session/credentials";
 import { createPhone, fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { findDemoThread } from "@/tests/support/demo-thread";
 import { createApi } from "@/tests/support/server-api";
+import { requestCode } from "@/tests/support/steps";
+import { COMPOSER } from "@/tests/support/thread-screen";
 
 const server = setUpServer();
-const COMPOSER = "Write a comment";
 
 async function findThread() {
   return findDemoThread(await server.signIn("manager@example.com"));
@@ -77,10 +78,7 @@ test("a comment queued when the session ended is sent after the same user signs 
   await createApi(server.url, token!).post("/auth/logout");
   phone.controls.setOnline(true);
 
-  await fillField("Email", "staff@example.com");
-  await press("Email me a code");
-  await screen.findByText("Check your email");
-  await fillField("Code", (await server.getMail("staff@example.com"))[0].text.match(/\d{6}/)[0]);
+  await fillField("Code", await requestCode(server, "staff@example.com"));
 
   await waitFor(async () => expect((await thread.listTexts()).at(-1)).toBe("Still here"));
 });

@@ -2,36 +2,27 @@ import { act, screen } from "@testing-library/react-native";
 import { randomUUID } from "expo-crypto";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
+import { signInMember } from "@/tests/support/member";
+import { openFromMore } from "@/tests/support/steps";
 
-const server = setUpServer({ demo: true });
+const server = setUpServer();
 
 const TILL_QUESTION = "Kaip uždaryti kasą?";
 const UNCOVERED_QUESTION = "Can I bring my dog?";
 
-async function openAsk(email: string) {
-  const phone = await launchApp(server, email);
-  await press("More", "tab");
-  await press("My questions");
-  return phone;
-}
+const openAsk = (email: string) => openFromMore(server, email, "My questions");
+const openInbox = () => openFromMore(server, "manager@example.com", /^Questions/);
 
-async function ask(text: string) {
+async function askQuestion(text: string) {
   await fillField("Ask a question", text);
   await press("Send the question");
 }
 
-async function openInbox(email = "manager@example.com") {
-  await launchApp(server, email);
-  await press("More", "tab");
-  await press(/^Questions/);
-}
-
 /** Publishes at the demo's second location, whose handbook does not cover the till. */
 async function publishAtRiverside(title: string, bodyMarkdown: string, language: string) {
-  const manager = await server.signIn("lina@example.com");
-  const { locationId } = (await manager.get("/me")).memberships[0];
+  const { post, locationId } = await signInMember(server, "lina@example.com");
   const procedure = { id: randomUUID(), locationId, title, bodyMarkdown, language };
-  await manager.post("/procedures", { ...procedure, status: "published" });
+  await post("/procedures", { ...procedure, status: "published" });
 }
 
 async function expectLithuanianTillAnswer() {
@@ -42,23 +33,23 @@ async function expectLithuanianTillAnswer() {
 test("acceptance check 9: a Lithuanian procedure answers a Lithuanian question", async () => {
   await publishAtRiverside("Kasos uždarymas", "1. Atspausdinkite Z ataskaitą.", "lt");
   await openAsk("oleh@example.com");
-  await ask(TILL_QUESTION);
+  await askQuestion(TILL_QUESTION);
 
   await expectLithuanianTillAnswer();
 });
 
 test("acceptance check 9: an English procedure answers through its Lithuanian version", async () => {
   await openAsk("tomas@example.com");
-  await ask(TILL_QUESTION);
+  await askQuestion(TILL_QUESTION);
 
   await expectLithuanianTillAnswer();
-  expect(screen.queryByText(/Mašininis vertimas/)).toBeNull();
+  expect(screen.queryByText(/Mašininis vertimas/)).not.toBeOnTheScreen();
 });
 
 test("acceptance check 9: an English procedure answers through the translator", async () => {
   await publishAtRiverside("Closing the till", "1. Print the Z report.", "en");
   await openAsk("oleh@example.com");
-  await ask(TILL_QUESTION);
+  await askQuestion(TILL_QUESTION);
 
   await expectLithuanianTillAnswer();
   expect(screen.getByText(/Mašininis vertimas/)).toBeVisible();
@@ -75,7 +66,7 @@ test("an answer that could not be translated has a note in the asker's language"
 
 test("acceptance check 10: an uncovered question reaches the manager's inbox and phone", async () => {
   await openAsk("staff@example.com");
-  await ask(UNCOVERED_QUESTION);
+  await askQuestion(UNCOVERED_QUESTION);
   expect(await screen.findByText("The handbook has no answer")).toBeVisible();
   expect(screen.getByText(/Marta has your question/)).toBeVisible();
 
@@ -107,7 +98,7 @@ test("a question asked offline stays in the field and can be sent later", async 
   const { controls } = await openAsk("staff@example.com");
   await screen.findByText("Answer from the handbook");
   await act(async () => controls.setOnline(false));
-  await ask(UNCOVERED_QUESTION);
+  await askQuestion(UNCOVERED_QUESTION);
   await screen.findByText(/This needs a connection/);
   await act(async () => controls.setOnline(true));
   await press("Send the question");
@@ -130,9 +121,8 @@ test("a reply that lost to another manager's keeps its text beside theirs", asyn
   await openInbox();
   await press(/How do I descale the dishwasher/);
   await fillField("Your reply", "Use vinegar.");
-  const owner = await server.signIn("owner@example.com");
-  const { locationId } = (await owner.get("/me")).memberships[0];
-  const { items } = await owner.get(`/questions?locationId=${locationId}&status=escalated`);
+  const owner = await signInMember(server, "owner@example.com");
+  const items = await owner.listItems("/questions", { status: "escalated" });
   await owner.post(`/questions/${items.at(-1).id}/reply`, { text: "Call the engineer." });
   await press("Send reply");
 

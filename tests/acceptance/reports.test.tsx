@@ -1,15 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { launchApp, press, setUpServer } from "@/tests/support/app";
+import { type Phone, press, setUpServer } from "@/tests/support/app";
+import { signInManager } from "@/tests/support/member";
+import { openFromMore } from "@/tests/support/steps";
 
 const server = setUpServer();
 
-type Phone = Awaited<ReturnType<typeof launchApp>>;
-
 async function openLastWeek() {
-  const phone = await launchApp(server, "manager@example.com");
-  await press("More", "tab");
-  await press(/^Reports/);
+  const phone = await openFromMore(server, "manager@example.com", /^Reports/);
   await press(/^This week/);
   await press(/^Last week/, "radio");
   await screen.findByText("By member");
@@ -27,18 +25,17 @@ function parseCsv(text: string) {
   return lines.map((line) => line.split(","));
 }
 
-test("check 12: last week's hours as CSV have one row per shift", async () => {
+test("acceptance check 12: last week's hours as CSV have one row per shift", async () => {
   const phone = await openLastWeek();
   await press("Export CSV");
   const { name, text } = await waitForSharedFile(phone);
 
-  const api = await server.signIn("manager@example.com");
-  const [{ locationId }] = (await api.get("/me")).memberships;
-  const shifts = await api.get(`/shifts?locationId=${locationId}&from=2027-01-04&to=2027-01-10`);
+  const manager = await signInManager(server);
+  const shifts = await manager.listItems("/shifts", { from: "2027-01-04", to: "2027-01-10" });
   const [header, ...rows] = parseCsv(text).map((cells) => cells.slice(0, 5));
   expect(name).toBe("hours-report_old-town-cafe_2027-01-04_2027-01-10.csv");
   expect(header).toEqual(["Member", "Business day", "Clock-in", "Clock-out", "Hours"]);
-  expect(rows).toHaveLength(shifts.items.length);
+  expect(rows).toHaveLength(shifts.length);
   expect(rows[0]).toEqual([
     "Eglė Vaitkutė",
     "2027-01-04",

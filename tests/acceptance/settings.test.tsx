@@ -1,25 +1,24 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
-import { createBusiness } from "@/tests/support/business";
+import { fillField, press, setUpServer } from "@/tests/support/app";
+import { createUnpinnedBusiness } from "@/tests/support/business";
+import { openFromMore } from "@/tests/support/steps";
 
 const server = setUpServer();
 
-async function openFromMore(email: string, rowTitle: string) {
-  const user = await server.signIn(email);
-  await launchApp(server, email);
-  await press("More", "tab");
-  await press(rowTitle);
-  return user;
+/** Returns the API client of the user. */
+async function openSettingsRow(email: string, rowName: string) {
+  await openFromMore(server, email, rowName);
+  return server.signIn(email);
 }
 
 async function createSoleOwner() {
-  await createBusiness(await server.signIn("nida@example.com", "Nida Šimkutė"));
+  await createUnpinnedBusiness(server, "nida@example.com");
   return "nida@example.com";
 }
 
 test("a new name is saved", async () => {
-  const user = await openFromMore("staff@example.com", "Settings");
+  const user = await openSettingsRow("staff@example.com", "Settings");
   await press(/^Name/);
   fireEvent.changeText(await screen.findByDisplayValue("Rūta Kazlauskaitė"), " Rūta Petraitė ");
   await press("Save");
@@ -29,7 +28,7 @@ test("a new name is saved", async () => {
 });
 
 test("a language applies at once and is saved", async () => {
-  const user = await openFromMore("staff@example.com", "Settings");
+  const user = await openSettingsRow("staff@example.com", "Settings");
   await press(/^Language/);
   await press(/^Lietuvių/, "radio");
 
@@ -38,7 +37,7 @@ test("a language applies at once and is saved", async () => {
 });
 
 test("notification kinds switched off in quick succession are all muted", async () => {
-  const user = await openFromMore("staff@example.com", "Settings");
+  const user = await openSettingsRow("staff@example.com", "Settings");
   await press("Notifications");
   await press("Comments", "switch");
   await screen.findByRole("switch", { name: "Comments", checked: false });
@@ -50,7 +49,7 @@ test("notification kinds switched off in quick succession are all muted", async 
 });
 
 test("on the free plan a second module replaces the first after a confirmation", async () => {
-  const owner = await openFromMore(await createSoleOwner(), "Modules");
+  const owner = await openSettingsRow(await createSoleOwner(), "Modules");
   await screen.findByText("1 of 10");
   await press(/Temperature log/, "switch");
   await screen.findByRole("switch", { name: /Temperature log/, checked: true });
@@ -64,7 +63,7 @@ test("on the free plan a second module replaces the first after a confirmation",
 });
 
 test("deleting the account says what stays, and signs out", async () => {
-  const user = await openFromMore("staff@example.com", "Settings");
+  const user = await openSettingsRow("staff@example.com", "Settings");
   await press("Delete account");
   await screen.findByText(/stay with the business under your display name/);
   await press("Delete my account");
@@ -75,7 +74,7 @@ test("deleting the account says what stays, and signs out", async () => {
 });
 
 test("a sole owner is led to the team to hand over ownership", async () => {
-  await openFromMore(await createSoleOwner(), "Settings");
+  await openSettingsRow(await createSoleOwner(), "Settings");
   await press("Delete account");
   await screen.findByText(/You are the only owner/);
   expect(screen.getByRole("button", { name: "Delete my account" })).toBeDisabled();
@@ -86,7 +85,7 @@ test("a sole owner is led to the team to hand over ownership", async () => {
 });
 
 test("a business is deleted only after its name is typed", async () => {
-  await openFromMore(await createSoleOwner(), "Settings");
+  await openSettingsRow(await createSoleOwner(), "Settings");
   await press("Delete business");
   await fillField("Type the business name to confirm", "Bakery");
   await press("Delete permanently");

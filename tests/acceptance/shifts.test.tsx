@@ -1,23 +1,23 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
-import { signInMember } from "@/tests/support/shifts";
+import { signInMember } from "@/tests/support/member";
+import { openFromMore, pickDateTime } from "@/tests/support/steps";
 
 const MANAGER = "manager@example.com";
 const server = setUpServer();
 
 async function openAttendance() {
   await launchApp(server, MANAGER);
+  await screen.findByRole("tab", { name: "Team" });
+  await server.rewindClock();
   await press("Team", "tab");
   await screen.findByText("On shift now");
 }
 
 async function pickTime(rowName: RegExp, time: string) {
   const [hour, minute] = time.split(":");
-  await press(rowName);
-  await fireEventAsync.press(await screen.findByTestId(`hour-${hour}`));
-  await fireEventAsync.press(screen.getByTestId(`minute-${minute}`));
-  await press("Done");
+  await pickDateTime(rowName, `hour-${hour}`, `minute-${minute}`);
   await screen.findByRole("button", { name: time });
 }
 
@@ -41,7 +41,7 @@ test("an earlier day leaves unreviewed hours out of its total", async () => {
   await press("Previous day");
 
   expect(await screen.findByRole("button", { name: "To review" })).toHaveTextContent(/Tomas.*16 h/);
-  expect(screen.queryByText(/^2\d h/)).toBeNull();
+  expect(screen.queryByText(/^2\d h/)).not.toBeOnTheScreen();
 });
 
 test("a manager corrects a forgotten clock-out, and the member sees the original", async () => {
@@ -54,16 +54,14 @@ test("a manager corrects a forgotten clock-out, and the member sees the original
   await press("Save shift");
   await screen.findByText("Nothing to review");
 
-  await launchApp(server, "tomas@example.com");
-  await press("More", "tab");
-  await press("My hours");
+  await openFromMore(server, "tomas@example.com", "My hours");
   await press("Previous week");
   await press("Sun, 10 Jan");
 
   expect(await screen.findByText("Corrected by Marta Balčiūnė")).toBeVisible();
   expect(screen.getByText("Was 10 Jan, 11:30 – 03:30")).toBeVisible();
   expect(screen.getByText("Confirmed with Tomas")).toBeVisible();
-  expect(screen.queryByRole("button", { name: "Correct times" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Correct times" })).not.toBeOnTheScreen();
 });
 
 test("approval shows the hours that it makes payable", async () => {
@@ -133,13 +131,11 @@ test("a manager cannot approve a change to their own shift", async () => {
   await press("Save shift");
 
   expect(await screen.findByText("Awaiting review")).toBeVisible();
-  expect(screen.queryByRole("button", { name: "Approve" })).toBeNull();
+  expect(screen.queryByRole("button", { name: "Approve" })).not.toBeOnTheScreen();
 });
 
 test("My hours totals unreviewed hours separately", async () => {
-  await launchApp(server, "tomas@example.com");
-  await press("More", "tab");
-  await press("My hours");
+  await openFromMore(server, "tomas@example.com", "My hours");
   await screen.findByText("4 h");
 
   await press("Previous week");

@@ -3,18 +3,11 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
 import { TOKEN_KEY } from "@/lib/session/credentials";
-import { createPhone, fillField, launchApp, press, setUpServer } from "@/tests/support/app";
+import { fillField, launchApp, type Phone, press, setUpServer } from "@/tests/support/app";
 import { createApi } from "@/tests/support/server-api";
+import { requestCode } from "@/tests/support/steps";
 
 const server = setUpServer();
-
-async function requestCode(email: string) {
-  await fillField("Email", email);
-  await press("Email me a code");
-  await screen.findByText("Check your email");
-  const [mail] = await server.getMail(email.trim().toLowerCase());
-  return mail.text.match(/\d{6}/)[0] as string;
-}
 
 async function signOut() {
   await press("More", "tab");
@@ -24,13 +17,13 @@ async function signOut() {
   await screen.findByLabelText("Email");
 }
 
-async function getTokenClient(phone: Awaited<ReturnType<typeof createPhone>>) {
+async function getTokenClient(phone: Phone) {
   return createApi(server.url, (await phone.adapters.secureStorage.getItem(TOKEN_KEY)) ?? "");
 }
 
 test("a new user signs in with the emailed code and gives their name", async () => {
   await launchApp(server);
-  await fillField("Code", await requestCode(" Nida@Example.com "));
+  await fillField("Code", await requestCode(server, " Nida@Example.com "));
   await fillField("Full name", "Nida Šimkutė");
   await press("Continue");
 
@@ -39,7 +32,7 @@ test("a new user signs in with the emailed code and gives their name", async () 
 
 test("a wrong code is refused at the field", async () => {
   await launchApp(server);
-  const code = await requestCode("staff@example.com");
+  const code = await requestCode(server, "staff@example.com");
   await fillField("Code", code === "000000" ? "111111" : "000000");
 
   expect(await screen.findByText("Wrong or expired code")).toBeVisible();
@@ -123,7 +116,7 @@ test("an invite link survives a restart and sign-in", async () => {
   const phone = await launchApp(server);
   await screen.findByText("Sign in first, then your invite opens.");
   await phone.launch();
-  await fillField("Code", await requestCode("staff@example.com"));
+  await fillField("Code", await requestCode(server, "staff@example.com"));
 
   expect(await screen.findByDisplayValue("ABCD2345")).toBeVisible();
 });

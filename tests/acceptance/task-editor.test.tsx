@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { createBusiness } from "@/tests/support/business";
-import { openTasksTab, pickDateTime, signInManager } from "@/tests/support/task-planning";
+import { signInManager } from "@/tests/support/member";
+import { openTasksTab, pickDateTime } from "@/tests/support/steps";
 
 const server = setUpServer();
 const TITLE = "Deep-clean the grinder";
@@ -64,7 +65,7 @@ test("a due time that has passed suggests starting tomorrow", async () => {
   await screen.findByText(/07:00 has already passed/);
   await press("Start tomorrow");
 
-  expect(screen.queryByText(/has already passed/)).toBeNull();
+  expect(screen.queryByText(/has already passed/)).not.toBeOnTheScreen();
   expect((await saveTask()).startDate).toBe("2027-01-12");
 });
 
@@ -74,7 +75,7 @@ test("the editor warns while nobody shares a machine's role tags", async () => {
 
   await press(/^Assigned to/);
   await press(/Scrubber 1/, "radio");
-  expect(screen.queryByText(/Nobody shares a role tag/)).toBeNull();
+  expect(screen.queryByText(/Nobody shares a role tag/)).not.toBeOnTheScreen();
 });
 
 test("a task can go to a role tag that nobody holds yet", async () => {
@@ -154,7 +155,7 @@ test("editing a daily task that is already due previews it from tomorrow", async
   await press(/^Check the fire exits/);
 
   expect(await screen.findByText(/^Next: Tue 12 Jan/)).toBeVisible();
-  expect(screen.queryByText(/has already passed/)).toBeNull();
+  expect(screen.queryByText(/has already passed/)).not.toBeOnTheScreen();
 });
 
 test("the check kind is not offered while its modules are off", async () => {
@@ -163,5 +164,5 @@ test("the check kind is not offered while its modules are off", async () => {
   await press("Add a task");
   await screen.findByText("Photo required");
 
-  expect(screen.queryByText("Record as")).toBeNull();
+  expect(screen.queryByText("Record as")).not.toBeOnTheScreen();
 });

@@ -2,7 +2,8 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { createBusiness } from "@/tests/support/business";
-import { openTasksTab, pickDateTime, signInManager } from "@/tests/support/task-planning";
+import { signInManager } from "@/tests/support/member";
+import { openTasksTab, pickDateTime } from "@/tests/support/steps";
 
 const server = setUpServer();
 
@@ -59,7 +60,7 @@ test("the status filter keeps only overdue tasks", async () => {
   await press(/^Overdue/, "radio");
 
   expect(await findCard(/^Check the milk delivery/)).toBeVisible();
-  expect(queryCard(/^Close the till/)).toBeNull();
+  expect(queryCard(/^Close the till/)).not.toBeOnTheScreen();
 });
 
 test("the assignee filter narrows the list and its progress", async () => {
@@ -69,7 +70,7 @@ test("the assignee filter narrows the list and its progress", async () => {
 
   expect(await screen.findByText("1 of 2 done")).toBeVisible();
   expect(queryCard(/^Deep-clean the oven/)).toBeVisible();
-  expect(queryCard(/^Close the till/)).toBeNull();
+  expect(queryCard(/^Close the till/)).not.toBeOnTheScreen();
 });
 
 test("filters that match nothing can be cleared", async () => {
@@ -152,5 +153,5 @@ test("templates are searched by assignee", async () => {
   await fillField("Search", "baker");
 
   expect(await findCard(/^Fill the pastry case/)).toBeVisible();
-  expect(queryCard(/^Close the till/)).toBeNull();
+  expect(queryCard(/^Close the till/)).not.toBeOnTheScreen();
 });

@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { HOUR_MS } from "@/lib/time-zone";
 import { createPhone, fillField, launchApp, press, setUpServer } from "@/tests/support/app";
+import { signInMember } from "@/tests/support/member";
+import { waitForStoredText, waitForTextRemoval } from "@/tests/support/steps";
 
 const server = setUpServer();
 afterEach(() => jest.restoreAllMocks());
@@ -14,47 +15,19 @@ const MANAGER = "manager@example.com";
 const ESPRESSO_BAR = "Open the espresso bar";
 const ROBOT_TASK = "Empty the floor robot";
 
-async function signIn(email: string) {
-  const api = await server.signIn(email);
-  const { id: membershipId, locationId } = (await api.get("/me")).memberships[0];
-  return {
-    ...api,
-    membershipId,
-    locationId,
-    async findTask(title: string, day = "2027-01-11") {
-      const { items } = await api.get(`/tasks?locationId=${locationId}&day=${day}`);
-      return items.find((task: { title: string }) => task.title === title);
-    },
-  };
-}
-
 /** Assigns a task to the staff member: by default a one-off, due on Monday at 15:00. */
 async function assignTask(title: string, fields: object = {}) {
-  const [manager, staff] = await Promise.all([signIn(MANAGER), signIn(STAFF)]);
-  await manager.post("/task-templates", {
-    id: randomUUID(),
-    locationId: manager.locationId,
-    title,
-    assigneeId: staff.membershipId,
-    startDate: "2027-01-11",
-    dueTime: "15:00",
-    recurrence: { type: "none" },
-    ...fields,
-  });
-  return staff;
+  const [manager, staff] = await Promise.all([
+    signInMember(server, MANAGER),
+    signInMember(server, STAFF),
+  ]);
+  await manager.createTemplate(title, { assigneeId: staff.membershipId, ...fields });
 }
 
 async function waitForTask(title: string, expected: object) {
-  const manager = await signIn(MANAGER);
+  const manager = await signInMember(server, MANAGER);
   await waitFor(async () => expect(await manager.findTask(title)).toMatchObject(expected));
   return manager.findTask(title);
-}
-
-async function waitUntilCached(text: string) {
-  await waitFor(async () => {
-    const values = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(values.some(([, value]) => value?.includes(text))).toBe(true);
-  });
 }
 
 const openTask = (title: string) => press(new RegExp(`^${title}`));
@@ -66,7 +39,7 @@ async function takeProofPhoto() {
 }
 
 test("acceptance check 5: completion is blocked until the required items and the photo are done", async () => {
-  const manager = await signIn(MANAGER);
+  const manager = await signInMember(server, MANAGER);
   const items = ["Sweep", "Mop", "Polish"].map((text) => ({ text, required: text !== "Polish" }));
   const checklist = { id: randomUUID(), locationId: manager.locationId, name: "Floor", items };
   await manager.post("/checklists", checklist);
@@ -120,7 +93,7 @@ test("acceptance check 7: a task completed at 01:30 on Tuesday is recorded on Mo
 test("work done offline survives a restart and is delivered once, with its own time", async () => {
   const phone = await launchApp(server, STAFF);
   await screen.findByText(ESPRESSO_BAR);
-  await waitUntilCached("Dial in the grinder");
+  await waitForStoredText("Dial in the grinder");
   act(() => phone.controls.setOnline(false));
 
   await openTask(ESPRESSO_BAR);
@@ -137,7 +110,7 @@ test("work done offline survives a restart and is delivered once, with its own t
   await server.setClock("2027-01-11T12:00:00Z");
   act(() => phone.controls.setOnline(true));
 
-  const staff = await signIn(STAFF);
+  const staff = await signInMember(server, STAFF);
   const task = await waitForTask(ESPRESSO_BAR, { status: "done" });
   expect(task.completedAt).toMatch(/^2027-01-11T06:5/);
   const listOwn = (records: { text: string; kind: string }[], key: string) =>
@@ -155,7 +128,7 @@ test("tomorrow's tasks open offline after the day has rolled over", async () => 
   await assignTask("Defrost the freezer", { startDate: "2027-01-12" });
   const { controls } = await launchApp(server, STAFF);
   await screen.findByText("Monday, 11 Jan");
-  await waitUntilCached("Defrost the freezer");
+  await waitForStoredText("Defrost the freezer");
   act(() => controls.setOnline(false));
 
   const getRealNow = Date.now;
@@ -172,7 +145,7 @@ test("the second person to complete sees who was first, and their photo is kept"
   await takeProofPhoto();
   await press("Complete");
   await screen.findByText(/^By you/);
-  const manager = await signIn(MANAGER);
+  const manager = await signInMember(server, MANAGER);
   const { id } = await manager.findTask(ROBOT_TASK);
   await manager.post(`/tasks/${id}/complete`, { id: randomUUID() });
 
@@ -199,7 +172,7 @@ test("a completion from the card can be undone", async () => {
 test("a colleague's check appears on an open task", async () => {
   await launchApp(server, STAFF);
   await openTask(ESPRESSO_BAR);
-  const manager = await signIn(MANAGER);
+  const manager = await signInMember(server, MANAGER);
   const { id, checklistItems } = await manager.findTask(ESPRESSO_BAR);
 
   await manager.put(`/tasks/${id}/items/${checklistItems[1].id}`, { checked: true });
@@ -225,7 +198,7 @@ test("a photo taken just before Android killed the app reaches its task", async 
 });
 
 test("a manager reopens a task with a reason", async () => {
-  const staff = await signIn(STAFF);
+  const staff = await signInMember(server, STAFF);
   await staff.post(`/tasks/${(await staff.findTask(ROBOT_TASK)).id}/complete`, {
     id: randomUUID(),
   });
@@ -254,6 +227,6 @@ test("a manager skips all the missed days of a task", async () => {
   await press("Skip");
 
   await screen.findByText("Earlier tasks");
-  await waitFor(() => expect(screen.queryByText("Missed 2 times")).toBeNull());
+  await waitForTextRemoval("Missed 2 times");
   expect(screen.getByText("Sanitize the counters")).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { Linking, Share } from "react-native";
 
 import { fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { createBusiness, createInvite } from "@/tests/support/business";
+import { waitForTextRemoval } from "@/tests/support/steps";
 
 const server = setUpServer();
 
@@ -72,7 +73,7 @@ test("an emailed invite can be shared, sent again and revoked", async () => {
   const [mail] = await server.getMail("nida@example.com");
   const [link] = mail.text.match(/crewmark:\S+/);
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(link) });
-  expect(screen.queryByText("nida@example.com")).toBeNull();
+  await waitForTextRemoval("nida@example.com");
 });
 
 test("an invite link names the business without joining it", async () => {
@@ -165,7 +166,7 @@ test("a manager is offered no changes to the owner", async () => {
   await press(/Andrius Norkus/);
   await screen.findByText("owner@example.com");
 
-  expect(screen.queryByRole("button", { name: /^(Role|Deactivate)/ })).toBeNull();
+  expect(screen.queryByRole("button", { name: /^(Role|Deactivate)/ })).not.toBeOnTheScreen();
 });
 
 test("deactivation shows the tasks that need a new assignee", async () => {
@@ -198,5 +199,5 @@ test("a deleted member leaves the list", async () => {
   await press("Delete");
   await screen.findByText("People");
 
-  expect(screen.queryByText("Tomas Stankus")).toBeNull();
+  await waitForTextRemoval("Tomas Stankus");
 });

@@ -1,18 +1,12 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { launchApp, press, setUpServer } from "@/tests/support/app";
+import { openFromMore } from "@/tests/support/steps";
 
-const server = setUpServer({ demo: true });
+const server = setUpServer();
 
 const REPLY = "Yes, in the storeroom, until six.";
 const UKRAINIAN_REPLY = "Так, у коморі, до шостої.";
-
-async function openFromMore(email: string, rowName: string) {
-  const phone = await launchApp(server, email);
-  await press("More", "tab");
-  await press(rowName);
-  return phone;
-}
 
 async function translateIntoUkrainian() {
   await press("Translate");
@@ -20,7 +14,7 @@ async function translateIntoUkrainian() {
 }
 
 test("a reply is translated, and the original can be shown again", async () => {
-  await openFromMore("staff@example.com", "My questions");
+  await openFromMore(server, "staff@example.com", "My questions");
   await translateIntoUkrainian();
   await screen.findByText(UKRAINIAN_REPLY);
   await press("Show original");
@@ -29,7 +23,7 @@ test("a reply is translated, and the original can be shown again", async () => {
 });
 
 test("a failed translation keeps the original and can be retried", async () => {
-  const { controls } = await openFromMore("staff@example.com", "My questions");
+  const { controls } = await openFromMore(server, "staff@example.com", "My questions");
   await screen.findByRole("button", { name: "Translate" });
   await act(async () => controls.setOnline(false));
   await translateIntoUkrainian();
@@ -42,7 +36,7 @@ test("a failed translation keeps the original and can be retried", async () => {
 });
 
 test("the interface is translated into one of the location's languages", async () => {
-  await openFromMore("staff@example.com", "Settings");
+  await openFromMore(server, "staff@example.com", "Settings");
   await press(/^Language/);
   await press(/Українська/, "radio");
 

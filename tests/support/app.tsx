@@ -25,6 +25,8 @@ type PhoneOptions = Pick<NonNullable<Parameters<typeof createFakeAdapters>[0]>, 
   name?: string;
 };
 
+export type Phone = Awaited<ReturnType<typeof createPhone>>;
+
 /** A freshly installed phone, signed in as `email` if given. It replaces the previous phone. */
 export async function createPhone(server: TestServer, email?: string, options: PhoneOptions = {}) {
   await cleanupAsync();

@@ -14,7 +14,7 @@ const START_TIMEOUT_MS = 100_000;
 const HEALTH_POLL_INTERVAL_MS = 100;
 
 /** Monday 08:52 in Vilnius. */
-export const DEMO_NOW = "2027-01-11T06:52:00Z";
+const DEMO_NOW = "2027-01-11T06:52:00Z";
 
 type ServerOptions = {
   /** Whether to seed the demo business. The default is true. */
@@ -42,6 +42,8 @@ export async function startServer({ demo = true, now = DEMO_NOW }: ServerOptions
   const exit = once(child, "exit");
   const api = createApi(url);
 
+  const getMail = (to: string) => api.get(`/dev/mail?to=${encodeURIComponent(to)}`);
+
   async function stop() {
     child.kill();
     await exit;
@@ -68,9 +70,14 @@ export async function startServer({ demo = true, now = DEMO_NOW }: ServerOptions
       const { token } = await api.post<{ token: string }>("/dev/sign-in", { email, name });
       return { token, ...createApi(url, token) };
     },
-    getMail: (to: string) => api.get(`/dev/mail?to=${encodeURIComponent(to)}`),
+    getMail,
+    async getSignInCode(email: string): Promise<string> {
+      return (await getMail(email)).at(-1).text.match(/\b\d{6}\b/)[0];
+    },
     getPushes: () => api.get("/dev/pushes"),
     setClock: (instant: string) => api.put("/dev/clock", { now: instant }),
+    /** The clock runs. Call this just before a step whose result shows the current minute. */
+    rewindClock: () => api.put("/dev/clock", { now }),
     runJobs: () => api.post("/dev/run-jobs"),
     /** Restores the seeded data and the clock. */
     reset: () => api.post("/dev/reset"),

@@ -1,27 +1,28 @@
 /** Drives the comment thread in acceptance tests. */
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createPhone, fillField, press } from "./app";
 import { findDemoThread } from "./demo-thread";
+import { signInManager } from "./member";
 import type { TestServer } from "./server";
 
 export const COMPOSER = "Write a comment";
 
 /** Rūta opens the thread on her phone. Marta, a manager, uses the API. */
 export async function openThread(server: TestServer, title?: string) {
-  const marta = await server.signIn("manager@example.com");
+  const marta = await signInManager(server);
   const thread = await findDemoThread(marta, title);
   const phone = await createPhone(server, "staff@example.com");
-  async function restart() {
+  async function restartApp() {
     await phone.launch();
     await screen.findByRole("tab", { name: "More" });
     phone.controls.tapPush(thread.push);
     await screen.findByLabelText(COMPOSER);
   }
-  await restart();
+  await restartApp();
   await screen.findByText(/Barista, managers/);
   await screen.findByRole("button", { name: "Mute this thread" });
-  return { marta, thread, controls: phone.controls, restart };
+  return { marta, thread, controls: phone.controls, restartApp };
 }
 
 export async function sendComment(text: string) {
@@ -38,6 +39,3 @@ export async function chooseAction(
   fireEvent(await screen.findByText(text), "longPress");
   await press(action, role);
 }
-
-export const waitUntilGone = (text: string | RegExp) =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull());

@@ -1,29 +1,31 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import { addMember, createUnpinnedBusiness, signInMember } from "@/tests/support/shifts";
+import { addMember, createUnpinnedBusiness } from "@/tests/support/business";
+import { signInMember } from "@/tests/support/member";
 
 import { expect, test } from "../support";
-import { pickLocation } from "../support/navigation";
+import { clickButton, expectText, pickLocation } from "../support/navigation";
 
 const STAFF = "staff@example.com";
 const OLD_TOWN = { location: "Old Town café" };
 /** The search timeout and a margin. */
 const NO_FIX_TIMEOUT_MS = 25_000;
 
-const clickButton = (page: Page, name: string) =>
-  page.getByRole("button", { name, exact: true }).last().click();
-
-async function expectText(page: Page, text: string, timeout?: number) {
-  await expect(page.getByText(text).last()).toBeVisible({ timeout });
-}
-
 async function openClockIn(page: Page, t: TFunction) {
-  await clickButton(page, t("clock.clockIn"));
+  await clickButton(page, t("clock.clockIn"), { exact: true });
   await expectText(page, t("clock.privacy"));
 }
 
-test("Clock in follows the position", async ({ page, t, signIn, device, network, capture }) => {
+test("Clock in follows the position", async ({
+  page,
+  t,
+  server,
+  signIn,
+  device,
+  network,
+  capture,
+}) => {
   await device.setPosition(null);
   await device.setAccuracy(10);
   await signIn(STAFF);
@@ -47,11 +49,13 @@ test("Clock in follows the position", async ({ page, t, signIn, device, network,
   await capture("clock/on-site");
 
   await network.fail("/shifts/clock-in");
-  await clickButton(page, t("clock.clockIn"));
+  await clickButton(page, t("clock.clockIn"), { exact: true });
   await expect(page.getByRole("alert")).toBeVisible();
   await capture("clock/failed");
+
   await network.restore();
-  await clickButton(page, t("clock.clockIn"));
+  await server.rewindClock();
+  await clickButton(page, t("clock.clockIn"), { exact: true });
   await expectText(page, t("clock.card.onShiftSince", { time: "08:52" }));
   await capture("clock/clocked-in");
 });
@@ -110,7 +114,7 @@ for (const [name, locationName] of Object.entries({
     await pickLocation(page);
     await openClockIn(page, t);
     await (await signInMember(server, "owner@example.com", locationName)).clockIn();
-    await clickButton(page, t("clock.clockIn"));
+    await clickButton(page, t("clock.clockIn"), { exact: true });
     const reason = name === "here" ? "alreadyHere" : "alreadyElsewhere";
     await expectText(page, t(`clock.blocker.${reason}.title`, { location: locationName }));
     await capture(`clock/already-${name}`);
@@ -125,7 +129,7 @@ test("Clock out", async ({ page, t, server, signIn, device, capture }) => {
   await expectText(page, t("clock.card.onShiftSince", { time: "08:52" }));
   await capture("clock/card-on-shift");
 
-  await clickButton(page, t("clock.clockOut"));
+  await clickButton(page, t("clock.clockOut"), { exact: true });
   await expectText(page, t("clock.out.unfinishedTasks"));
   await expectText(page, t("clock.out.onSite.title"));
   await capture("clock/out-on-site");
@@ -139,7 +143,7 @@ test("Clock out", async ({ page, t, server, signIn, device, capture }) => {
   await device.setOnline(false);
   await expectText(page, t("clock.card.clockOutOffline"));
   await capture("clock/out-offline");
-  await clickButton(page, t("common.back"));
+  await clickButton(page, t("common.back"), { exact: true });
   await capture("clock/card-offline");
 });
 

@@ -2,21 +2,22 @@ import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import { expect, test } from "../support";
+import { openTab } from "../support/navigation";
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
-async function openTab(page: Page, t: TFunction) {
-  await page.getByRole("tab", { name: t("navigation.tabs.FoodSafety") }).click();
+async function openFoodSafetyTab(page: Page, t: TFunction) {
+  await openTab(page, t("navigation.tabs.FoodSafety"));
 }
 
-async function openFromMore(page: Page, t: TFunction) {
-  await page.getByRole("tab", { name: t("navigation.tabs.More") }).click();
+async function openFoodSafetyFromMore(page: Page, t: TFunction) {
+  await openTab(page, t("navigation.tabs.More"));
   await page.getByRole("button", { name: t("navigation.tabs.FoodSafety") }).click();
 }
 
 test("staff log a temperature", async ({ page, t, signIn, device, capture }) => {
   await signIn("staff@example.com");
-  await openTab(page, t);
+  await openFoodSafetyTab(page, t);
   await expect(page.getByText("Milk fridge")).toBeVisible();
   await capture("food-safety/units");
 
@@ -43,14 +44,14 @@ test("staff log a temperature", async ({ page, t, signIn, device, capture }) => 
 test("units not logged today", async ({ page, t, server, signIn, capture }) => {
   await server.setClock("2027-01-12T05:30:00Z");
   await signIn("staff@example.com");
-  await openTab(page, t);
+  await openFoodSafetyTab(page, t);
   await expect(page.getByText(t("foodSafety.notLoggedToday"))).toHaveCount(3);
   await capture("food-safety/units-due");
 });
 
 test("a manager reviews the records", async ({ page, t, signIn, capture }) => {
   await signIn("manager@example.com");
-  await openFromMore(page, t);
+  await openFoodSafetyFromMore(page, t);
   await page
     .getByRole("button", { name: t("foodSafety.openUnit", { name: "Milk fridge" }) })
     .click();
@@ -74,7 +75,7 @@ test("a manager reviews the records", async ({ page, t, signIn, capture }) => {
 test("no units and no checks", async ({ page, t, signIn, network, capture }) => {
   await network.respond(/^\/(temperature-units|checks)/, EMPTY_PAGE);
   await signIn("manager@example.com");
-  await openFromMore(page, t);
+  await openFoodSafetyFromMore(page, t);
   await capture("food-safety/units-empty");
   await page.getByRole("radio", { name: t("foodSafety.sections.cleaning") }).click();
   await capture("food-safety/checks-empty");
@@ -84,7 +85,7 @@ test("loading and error", async ({ page, t, signIn, network, capture }) => {
   await network.hang("/temperature-units");
   await network.fail("/checks");
   await signIn("staff@example.com");
-  await openTab(page, t);
+  await openFoodSafetyTab(page, t);
   await capture("food-safety/loading");
   await page.getByRole("radio", { name: t("foodSafety.sections.safety") }).click();
   await expect(page.getByRole("button", { name: t("common.retry") })).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import { createUnpinnedBusiness } from "@/tests/support/shifts";
+import { createUnpinnedBusiness } from "@/tests/support/business";
 
 import { expect, test } from "../support";
 import { openFromMore, pickLocation } from "../support/navigation";

@@ -1,13 +1,15 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
+import { addMember } from "@/tests/support/business";
+
 import { expect, test } from "../support";
 import { openFromMore } from "../support/navigation";
 
 const openAsk = (page: Page, t: TFunction) => openFromMore(page, t, "ask");
 const openInbox = (page: Page, t: TFunction) => openFromMore(page, t, "questions");
 
-async function ask(page: Page, t: TFunction, text: string) {
+async function askQuestion(page: Page, t: TFunction, text: string) {
   const field = page.getByLabel(t("questions.ask.placeholder"));
   await field.fill(text);
   await page.getByRole("button", { name: t("questions.ask.send") }).click();
@@ -15,26 +17,38 @@ async function ask(page: Page, t: TFunction, text: string) {
 }
 
 test("Ask answers and escalates", async ({ page, t, language, server, signIn, capture }) => {
-  const manager = await server.signIn("manager@example.com");
-  const { locationId } = (await manager.get("/me")).memberships[0];
-  const invite = { id: crypto.randomUUID(), locationId, role: "staff", roleTags: [] };
-  const { code } = await manager.post("/invites", invite);
-  await (await server.signIn("nida@example.com", "Nida Šimkutė")).post("/invites/accept", { code });
+  await addMember(server, await server.signIn("manager@example.com"), "nida@example.com", "staff");
   await signIn("nida@example.com");
   await openAsk(page, t);
   await expect(page.getByText(t("questions.ask.emptyTitle"))).toBeVisible();
   await capture("questions/ask-empty");
 
-  await ask(page, t, language === "lt" ? "Kaip uždaryti kasą?" : "How do I close the till?");
-  await ask(page, t, language === "lt" ? "Ar galima atsivesti šunį?" : "Can I bring my dog?");
+  await askQuestion(
+    page,
+    t,
+    language === "lt" ? "Kaip uždaryti kasą?" : "How do I close the till?",
+  );
+  await askQuestion(
+    page,
+    t,
+    language === "lt" ? "Ar galima atsivesti šunį?" : "Can I bring my dog?",
+  );
   await expect(page.getByText(t("questions.escalated.notCoveredTitle"))).toBeInViewport();
   await capture("questions/ask");
 
-  await ask(page, t, language === "lt" ? "Kokia kavos be kofeino porcija?" : "Dose for decaf?");
+  await askQuestion(
+    page,
+    t,
+    language === "lt" ? "Kokia kavos be kofeino porcija?" : "Dose for decaf?",
+  );
   await capture("questions/ask-table");
-  await ask(page, t, "Ar reikia kvito grąžinant pinigus?");
+  await askQuestion(page, t, "Ar reikia kvito grąžinant pinigus?");
   await capture("questions/ask-machine-translation");
-  await ask(page, t, language === "lt" ? "Kaip išvalyti kavamalę?" : "How do I clean the grinder?");
+  await askQuestion(
+    page,
+    t,
+    language === "lt" ? "Kaip išvalyti kavamalę?" : "How do I clean the grinder?",
+  );
   await capture("questions/ask-related");
 });
 

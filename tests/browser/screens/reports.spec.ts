@@ -2,9 +2,10 @@ import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
 import { expect, test } from "../support";
+import { openTab } from "../support/navigation";
 
 async function openReports(page: Page, t: TFunction) {
-  await page.getByRole("tab", { name: t("navigation.tabs.More") }).click();
+  await openTab(page, t("navigation.tabs.More"));
   await page.getByRole("button", { name: t("navigation.more.reports") }).click();
   await page.getByRole("button", { name: t("reports.periods.thisWeek") }).click();
 }

@@ -1,13 +1,7 @@
-import type { Page } from "@playwright/test";
-
-import { expect, test } from "../support";
-import { openFromMore, openTab } from "../support/navigation";
+import { test } from "../support";
+import { clickButton, expectText, openFromMore, openTab } from "../support/navigation";
 
 const MANAGER = "manager@example.com";
-
-const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole("button", { name }).last().click();
-const expectText = (page: Page, text: string) => expect(page.getByText(text).last()).toBeVisible();
 
 test("Attendance and a shift", async ({ page, t, signIn, network, capture }) => {
   await signIn(MANAGER);

@@ -15,8 +15,7 @@ test("a new owner signs in and creates a business", async ({
 
   const codeField = page.getByRole("textbox", { name: t("auth.code.label") });
   await expect(codeField).toBeVisible();
-  const [mail] = await server.getMail("nida@example.com");
-  const [code] = mail.text.match(/\d{6}/);
+  const code = await server.getSignInCode("nida@example.com");
   await codeField.fill(code === "000000" ? "111111" : "000000");
   await expect(page.getByText(t("errors.invalid_code"))).toBeVisible();
   await capture("sign-in/wrong-code");

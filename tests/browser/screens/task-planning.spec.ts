@@ -1,18 +1,20 @@
 import type { Page } from "@playwright/test";
 import type { TFunction } from "i18next";
 
-import { expect, test } from "../support";
+import { createUnpinnedBusiness } from "@/tests/support/business";
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name }).last();
+import { expect, test } from "../support";
+import { clickButton, getButton, openTab } from "../support/navigation";
+
 const getRadio = (page: Page, name: string | RegExp) => page.getByRole("radio", { name }).last();
 
 async function openTasks(page: Page, t: TFunction) {
-  await page.getByRole("tab", { name: t("navigation.tabs.Tasks") }).click();
+  await openTab(page, t("navigation.tabs.Tasks"));
 }
 
 async function openChecklists(page: Page, t: TFunction) {
-  await page.getByRole("tab", { name: t("navigation.tabs.More") }).click();
-  await getButton(page, t("navigation.more.checklists")).click();
+  await openTab(page, t("navigation.tabs.More"));
+  await clickButton(page, t("navigation.more.checklists"));
 }
 
 test("a day's tasks, filtered and skipped", async ({ page, t, signIn, capture }) => {
@@ -21,17 +23,17 @@ test("a day's tasks, filtered and skipped", async ({ page, t, signIn, capture })
   await expect(getButton(page, /^Fill the pastry case/)).toBeVisible();
   await capture("planning/day", { height: 1250 });
 
-  await getButton(page, t("taskPlanning.filter.anyStatus")).click();
+  await clickButton(page, t("taskPlanning.filter.anyStatus"));
   await capture("planning/day-status-filter");
   await getRadio(page, t("tasks.status.skipped")).click();
-  await getButton(page, t("taskPlanning.filter.everyone")).click();
+  await clickButton(page, t("taskPlanning.filter.everyone"));
   await getRadio(page, /Rūta Kazlauskaitė/).click();
   await capture("planning/day-no-matches");
 
-  await getButton(page, t("taskPlanning.skipDay.label")).click();
+  await clickButton(page, t("taskPlanning.skipDay.label"));
   await page.getByLabel(t("common.reason")).fill("Closed for a private event");
   await capture("planning/day-skip");
-  await getButton(page, t("taskPlanning.skipDay.confirm")).click();
+  await clickButton(page, t("taskPlanning.skipDay.confirm"));
   await expect(page.getByText(t("tasks.closedDay")).last()).toBeVisible();
   await capture("planning/day-skipped");
 });
@@ -46,20 +48,20 @@ test("a day that fails to load", async ({ page, t, signIn, network, capture }) =
 
 test("templates, paused and archived", async ({ page, t, signIn, capture }) => {
   const openMenu = (title: string) =>
-    getButton(page, t("taskPlanning.templates.menu", { title })).click();
+    clickButton(page, t("taskPlanning.templates.menu", { title }));
   await signIn("manager@example.com");
   await openTasks(page, t);
   await getRadio(page, t("taskPlanning.panes.templates")).click();
   await openMenu("Close the till");
   await capture("planning/template-menu");
-  await getButton(page, t("taskPlanning.templates.pause.label")).click();
+  await clickButton(page, t("taskPlanning.templates.pause.label"));
   await expect(page.getByText(t("taskPlanning.templates.paused"), { exact: true })).toBeVisible();
   await capture("planning/templates", { height: 1400 });
 
   await openMenu("Deep-clean the oven");
-  await getButton(page, t("taskPlanning.templates.archive.hint")).click();
+  await clickButton(page, t("taskPlanning.templates.archive.hint"));
   await expect(page.getByText(t("taskPlanning.templates.archive.result"))).toBeVisible();
-  await getButton(page, t("taskPlanning.archive.title")).click();
+  await clickButton(page, t("taskPlanning.archive.title"));
   await expect(getButton(page, /^Deep-clean the oven/)).toBeVisible();
   await capture("planning/templates-archived");
 });
@@ -67,15 +69,15 @@ test("templates, paused and archived", async ({ page, t, signIn, capture }) => {
 test("the task editor", async ({ page, t, signIn, capture }) => {
   await signIn("manager@example.com");
   await openTasks(page, t);
-  await getButton(page, t("tasks.today.addTask")).click();
-  await getButton(page, t("taskPlanning.editor.save")).click();
+  await clickButton(page, t("tasks.today.addTask"));
+  await clickButton(page, t("taskPlanning.editor.save"));
   await capture("planning/editor-errors");
 
   await page.getByLabel(t("taskPlanning.editor.title")).fill("Deep-clean the grinder");
-  await getButton(page, t("taskPlanning.assignee.title")).click();
+  await clickButton(page, t("taskPlanning.assignee.title"));
   await capture("planning/editor-assignee");
   await getRadio(page, /^Barista/).click();
-  await getButton(page, t("tasks.detail.checklist")).click();
+  await clickButton(page, t("tasks.detail.checklist"));
   await capture("planning/editor-checklist");
   await getRadio(page, /^Oven care/).click();
   await page.getByRole("switch", { name: t("taskPlanning.editor.photoRequired") }).click();
@@ -84,15 +86,15 @@ test("the task editor", async ({ page, t, signIn, capture }) => {
   await capture("planning/editor", { height: 1000 });
 
   await getRadio(page, t("taskPlanning.repeat.daily")).click();
-  await getButton(page, t("taskPlanning.assignee.title")).click();
+  await clickButton(page, t("taskPlanning.assignee.title"));
   await getRadio(page, /Milk fridge/).click();
-  await getButton(page, t("taskPlanning.editor.dueTime")).click();
+  await clickButton(page, t("taskPlanning.editor.dueTime"));
   await page.getByTestId("hour-07").click();
-  await getButton(page, t("common.done")).click();
+  await clickButton(page, t("common.done"));
   await capture("planning/editor-warnings", { height: 1150 });
 
   await getRadio(page, t("taskPlanning.repeat.monthly")).click();
-  await getButton(page, t("taskPlanning.repeat.monthDay")).click();
+  await clickButton(page, t("taskPlanning.repeat.monthDay"));
   await capture("planning/editor-month-day");
 });
 
@@ -101,10 +103,10 @@ test("the checklist library", async ({ page, t, signIn, capture }) => {
   await openChecklists(page, t);
   await expect(getButton(page, /^Closing the till/)).toBeVisible();
   await capture("planning/checklists");
-  await getButton(page, t("checklists.deletion.label", { name: "Oven care" })).click();
+  await clickButton(page, t("checklists.deletion.label", { name: "Oven care" }));
   await capture("planning/checklist-in-use");
-  await getButton(page, t("common.cancel")).click();
-  await getButton(page, t("checklists.create")).click();
+  await clickButton(page, t("common.cancel"));
+  await clickButton(page, t("checklists.create"));
   await capture("planning/checklist-new");
   await page.getByLabel(t("checklists.editor.newItem")).pressSequentially("Mop\nLock up\n");
   await expect(
@@ -118,7 +120,7 @@ test("dragging reorders a checklist", async ({ page, t, signIn, capture }) => {
     page.getByRole("textbox", { name: t("checklists.editor.item", { number }), exact: true });
   await signIn("manager@example.com");
   await openChecklists(page, t);
-  await getButton(page, /^Closing the till/).click();
+  await clickButton(page, /^Closing the till/);
   await expect(getItem(1)).toHaveValue("Print the Z report");
   await capture("planning/checklist-editor", { height: 1000 });
 
@@ -132,14 +134,7 @@ test("dragging reorders a checklist", async ({ page, t, signIn, capture }) => {
 });
 
 test("a new business", async ({ page, t, signIn, server, capture }) => {
-  const owner = await server.signIn("nida@example.com", "Nida Šimkutė");
-  await owner.post("/businesses", {
-    id: crypto.randomUUID(),
-    name: "Nida's",
-    locationName: "Old Town café",
-    timezone: "Europe/Vilnius",
-    language: "en",
-  });
+  await createUnpinnedBusiness(server, "nida@example.com");
   await signIn("nida@example.com");
   await openTasks(page, t);
   await expect(page.getByText(t("taskPlanning.firstTask.title"))).toBeVisible();

@@ -29,7 +29,7 @@ function waitForAbort(signal?: AbortSignal) {
 }
 
 /** Resolves to the call's result or error, running every timer on the way. */
-async function settle(call: Promise<unknown>) {
+async function runTimersUntilSettled(call: Promise<unknown>) {
   const outcome = call.catch((error) => error);
   await jest.runAllTimersAsync();
   return outcome;
@@ -62,7 +62,7 @@ test("a refusal carries its code and details, and is not retried", async () => {
     createResponse(422, { code: "too_far", details: { distanceM: 400 } }),
   );
 
-  expect(await settle(createApi().get("/health"))).toMatchObject({
+  expect(await runTimersUntilSettled(createApi().get("/health"))).toMatchObject({
     status: 422,
     code: "too_far",
     details: { distanceM: 400 },
@@ -73,7 +73,9 @@ test("a refusal carries its code and details, and is not retried", async () => {
 test("a network error is retried twice", async () => {
   fetchMock.mockRejectedValue(new TypeError("Network request failed"));
 
-  expect(await settle(createApi().get("/health"))).toMatchObject({ code: "network_error" });
+  expect(await runTimersUntilSettled(createApi().get("/health"))).toMatchObject({
+    code: "network_error",
+  });
   expect(fetchMock).toHaveBeenCalledTimes(3);
 });
 
@@ -81,7 +83,7 @@ test("a call with no answer times out after 15 seconds", async () => {
   fetchMock.mockImplementation((request) => waitForAbort(request.signal));
   const startedAt = Date.now();
 
-  expect(await settle(createApi().get("/health", { retry: false }))).toMatchObject({
+  expect(await runTimersUntilSettled(createApi().get("/health", { retry: false }))).toMatchObject({
     code: "timeout",
   });
   expect(Date.now() - startedAt).toBe(15_000);
@@ -92,7 +94,9 @@ test("a call times out when the body never ends and ignores the abort", async ()
   response.text = response.json = () => new Promise<never>(() => {});
   fetchMock.mockResolvedValue(response);
 
-  expect(await settle(createApi().get("/health"))).toMatchObject({ code: "timeout" });
+  expect(await runTimersUntilSettled(createApi().get("/health"))).toMatchObject({
+    code: "timeout",
+  });
 });
 
 test("offline, a call fails without a request", async () => {
@@ -105,16 +109,18 @@ test("offline, a call fails without a request", async () => {
 test("a Wi-Fi sign-in page's answer counts as a network error", async () => {
   fetchMock.mockImplementation(async () => new Response("{}", { status: 200 }));
 
-  expect(await settle(createApi().get("/health"))).toMatchObject({ code: "network_error" });
+  expect(await runTimersUntilSettled(createApi().get("/health"))).toMatchObject({
+    code: "network_error",
+  });
 });
 
 test("only the API's own 401 ends the session", async () => {
   fetchMock.mockResolvedValueOnce(new Response("Proxy login", { status: 401 }));
-  await settle(createApi().get("/me"));
+  await runTimersUntilSettled(createApi().get("/me"));
   expect(onUnauthorized).not.toHaveBeenCalled();
 
   fetchMock.mockResolvedValueOnce(createResponse(401, { code: "unauthorized" }));
-  await settle(createApi().get("/me"));
+  await runTimersUntilSettled(createApi().get("/me"));
   expect(onUnauthorized).toHaveBeenCalledTimes(1);
 });
 
@@ -130,7 +136,7 @@ test("a slow upload that keeps progressing does not time out", async () => {
     },
   });
 
-  expect(await settle(api.uploadMedia(PHOTO, "location-1"))).toBe("a.jpg");
+  expect(await runTimersUntilSettled(api.uploadMedia(PHOTO, "location-1"))).toBe("a.jpg");
 });
 
 test("uploading a missing file is a refusal, so that the queue stops retrying it", async () => {

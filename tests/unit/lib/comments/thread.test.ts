@@ -78,9 +78,9 @@ test("read, own and deleted comments are not unread", () => {
 
 test("a reaction can be applied twice and then removed", () => {
   const self = { id: "ruta", name: "Rūta" };
-  const like = (thread: Thread, isSelected: boolean) =>
+  const setLike = (thread: Thread, isSelected: boolean) =>
     applyReaction(thread, { commentId: "comment-1", kind: "like", isSelected }, self);
-  const liked = like(like(createThread([createComment(1)]), true), true);
+  const liked = setLike(setLike(createThread([createComment(1)]), true), true);
   expect(liked.items[0]?.reactions).toEqual([{ kind: "like", people: [self] }]);
-  expect(like(liked, false).items[0]?.reactions).toEqual([]);
+  expect(setLike(liked, false).items[0]?.reactions).toEqual([]);
 });
