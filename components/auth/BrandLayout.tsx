@@ -28,7 +28,7 @@ export function BrandLayout({ children }: PropsWithChildren) {
       <StatusBar style="light" />
       <View style={[styles.introduction, { paddingTop: insets.top + spacing.xl }]}>
         <Rings color={colors.onBrand} radii={[44, 84, 124, 164]} style={styles.rings} />
-        <BrandMark size={64} />
+        <BrandMark />
         <Text role="heading" variant="display" tone="inverse" style={styles.name}>
           Crewmark
         </Text>

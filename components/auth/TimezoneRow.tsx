@@ -1,8 +1,6 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow } from "@/components/ui/ListRow";
-import { OptionSheet } from "@/components/ui/OptionSheet";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { useTimezones } from "@/hooks/auth/use-create-business";
 
 type TimezoneRowProps = { value: string; onChange: (timezone: string) => void };
@@ -14,7 +12,6 @@ function getCityName(timezone: string): string {
 export function TimezoneRow({ value, onChange }: TimezoneRowProps) {
   const { t } = useTranslation();
   const timezones = useTimezones();
-  const [isSheetVisible, setSheetVisible] = useState(false);
   const otherTimezones = (timezones.data ?? []).filter((timezone) => timezone !== value);
   const options = [value, ...otherTimezones].map((timezone) => ({
     value: timezone,
@@ -23,22 +20,13 @@ export function TimezoneRow({ value, onChange }: TimezoneRowProps) {
   }));
 
   return (
-    <>
-      <ListRow
-        icon="globe"
-        title={t("auth.createBusiness.timezone")}
-        value={getCityName(value)}
-        onPress={() => setSheetVisible(true)}
-      />
-      <OptionSheet
-        searchable
-        visible={isSheetVisible}
-        onClose={() => setSheetVisible(false)}
-        title={t("auth.createBusiness.timezone")}
-        options={options}
-        value={value}
-        onSelect={onChange}
-      />
-    </>
+    <OptionRow
+      searchable
+      icon="globe"
+      title={t("auth.createBusiness.timezone")}
+      options={options}
+      value={value}
+      onSelect={onChange}
+    />
   );
 }

@@ -1,11 +1,9 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { Avatar } from "@/components/ui/Avatar";
 import { FieldError } from "@/components/ui/FieldError";
-import { ListRow } from "@/components/ui/ListRow";
-import { OptionSheet } from "@/components/ui/OptionSheet";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useMembers } from "@/hooks/team/use-members";
@@ -21,7 +19,6 @@ type ShiftMemberFieldProps = {
 export function ShiftMemberField({ value, error, onChange }: ShiftMemberFieldProps) {
   const { t } = useTranslation();
   const query = useMembers();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const options = (query.data ?? [])
     .filter((member) => member.kind === "person")
     .map((member) => ({
@@ -30,32 +27,25 @@ export function ShiftMemberField({ value, error, onChange }: ShiftMemberFieldPro
       subtitle: member.active ? undefined : t("shifts.editor.inactiveMember"),
       leading: <Avatar name={member.displayName} size="small" />,
     }));
-  const chosenName = options.find((option) => option.value === value)?.label;
 
   return (
     <>
       <QueryBoundary compact query={query} skeleton={<Skeleton count={1} />}>
         {() => (
           <RowGroup>
-            <ListRow
+            <OptionRow
               icon="user"
               title={t("shifts.editor.member")}
-              value={chosenName ?? t("shifts.editor.chooseMember")}
-              onPress={() => setIsSheetVisible(true)}
+              searchable={options.length > MAX_UNSEARCHABLE_COUNT}
+              options={options}
+              value={value}
+              valueLabel={value ? undefined : t("shifts.editor.chooseMember")}
+              onSelect={onChange}
             />
           </RowGroup>
         )}
       </QueryBoundary>
       <FieldError message={error} />
-      <OptionSheet
-        visible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
-        title={t("shifts.editor.member")}
-        searchable={options.length > MAX_UNSEARCHABLE_COUNT}
-        options={options}
-        value={value}
-        onSelect={onChange}
-      />
     </>
   );
 }

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow } from "@/components/ui/ListRow";
-import { OptionSheet } from "@/components/ui/OptionSheet";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useMembership } from "@/hooks/session/use-membership";
@@ -15,14 +14,12 @@ type CheckKindFieldProps = { value: CheckKind | null; onChange: (kind: CheckKind
 export function CheckKindField({ value, onChange }: CheckKindFieldProps) {
   const { t } = useTranslation();
   const { business } = useMembership();
-  const [isOpen, setOpen] = useState(false);
   const [initialValue] = useState(value);
   const kinds = [
     ...new Set([null, ...listEnabledCheckKinds(business.enabledModules), initialValue]),
   ];
   if (kinds.length === 1) return null;
 
-  const title = t("taskPlanning.checkKind.title");
   const getLabel = (kind: CheckKind | null) =>
     kind ? t(`tasks.checkKind.${kind}`) : t("taskPlanning.checkKind.none");
 
@@ -30,22 +27,15 @@ export function CheckKindField({ value, onChange }: CheckKindFieldProps) {
     <>
       <SectionHeader title={t("taskPlanning.checkKind.section")} />
       <RowGroup>
-        <ListRow
+        <OptionRow
           icon="shield"
-          title={title}
-          value={getLabel(value)}
-          onPress={() => setOpen(true)}
+          title={t("taskPlanning.checkKind.title")}
+          subtitle={t("taskPlanning.checkKind.hint")}
+          options={kinds.map((kind) => ({ value: kind, label: getLabel(kind) }))}
+          value={value}
+          onSelect={onChange}
         />
       </RowGroup>
-      <OptionSheet
-        visible={isOpen}
-        onClose={() => setOpen(false)}
-        title={title}
-        subtitle={t("taskPlanning.checkKind.hint")}
-        options={kinds.map((kind) => ({ value: kind, label: getLabel(kind) }))}
-        value={value}
-        onSelect={onChange}
-      />
     </>
   );
 }

@@ -1,9 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow } from "@/components/ui/ListRow";
-import { OptionSheet } from "@/components/ui/OptionSheet";
+import { OptionRow } from "@/components/ui/OptionRow";
 import { useChecklists } from "@/hooks/checklists/use-checklists";
 import { MAX_UNSEARCHABLE_COUNT } from "@/lib/text";
 
@@ -15,8 +13,6 @@ export function ChecklistRow({ value, onChange }: ChecklistRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = useChecklists();
-  const [isOpen, setOpen] = useState(false);
-  const title = t("tasks.detail.checklist");
   const options = [
     { value: null, label: t("taskPlanning.editor.noChecklist") },
     ...(query.data ?? []).map(({ id, name, items }) => ({
@@ -28,26 +24,20 @@ export function ChecklistRow({ value, onChange }: ChecklistRowProps) {
 
   return (
     <>
-      <ListRow
+      <OptionRow
         icon="check-square"
-        title={title}
-        value={value ? options.find((option) => option.value === value)?.label : t("common.none")}
-        onPress={() => setOpen(true)}
-      />
-      <LoadFailureNotice query={query} />
-      <OptionSheet
-        visible={isOpen}
-        onClose={() => setOpen(false)}
-        title={title}
+        title={t("tasks.detail.checklist")}
         options={options}
         searchable={options.length > MAX_UNSEARCHABLE_COUNT}
         value={value}
+        valueLabel={value ? undefined : t("common.none")}
         onSelect={onChange}
         action={{
           label: t("checklists.create"),
           onPress: () => navigation.navigate("ChecklistEditor", { isForTask: true }),
         }}
       />
+      <LoadFailureNotice query={query} />
     </>
   );
 }

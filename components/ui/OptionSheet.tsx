@@ -20,7 +20,10 @@ export type SheetOption<Value> = Pick<
   label: string;
 };
 
-type OptionSheetProps<Value> = Pick<SheetProps, "visible" | "onClose" | "title" | "subtitle"> & {
+export type OptionSheetProps<Value> = Pick<
+  SheetProps,
+  "visible" | "onClose" | "title" | "subtitle"
+> & {
   options: readonly SheetOption<Value>[];
   value: Value | undefined;
   /** Called at once; the sheet then closes itself. */

@@ -11,42 +11,33 @@ import { Text } from "./Text";
 type TabHeaderProps = {
   title: string;
   locationName: string;
-  /** Without it the location is a plain label. */
-  onLocationPress?: () => void;
+  onLocationPress: () => void;
   right?: ReactNode;
 };
 
 export function TabHeader({ title, locationName, onLocationPress, right }: TabHeaderProps) {
   const { t } = useTranslation();
-  const location = (
-    <>
-      <Icon name="map-pin" size={12} tone="brand" />
-      <Text variant="overline" tone="brand" numberOfLines={1} style={styles.locationName}>
-        {locationName}
-      </Text>
-    </>
-  );
 
   return (
     <HeaderBar right={right}>
       <View style={styles.titles}>
-        {onLocationPress ? (
-          <Pressable
-            role="button"
-            aria-label={t("common.switchLocation", { name: locationName })}
-            onPress={() => onLocationPress()}
-            style={({ pressed }) => [
-              styles.location,
-              styles.locationButton,
-              pressed && styles.pressed,
-            ]}
-          >
-            {location}
-            <Icon name="chevron-down" size={14} tone="brand" />
-          </Pressable>
-        ) : (
-          <View style={styles.location}>{location}</View>
-        )}
+        <Pressable
+          role="button"
+          aria-label={t("common.switchLocation", { name: locationName })}
+          onPress={() => onLocationPress()}
+          style={({ pressed }) => [
+            styles.location,
+            styles.locationButton,
+            pressed && styles.pressed,
+          ]}
+        >
+          <Icon name="map-pin" size={12} tone="brand" />
+          <Text variant="overline" tone="brand" numberOfLines={1} style={styles.locationName}>
+            {locationName}
+          </Text>
+          <Icon name="chevron-down" size={14} tone="brand" />
+        </Pressable>
+
         <Text role="heading" variant="title" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </Text>

@@ -74,8 +74,10 @@ export function CardsPage() {
         <Text variant="rowTitle">Empty the floor robot</Text>
         <IconText icon="cpu">For Scrubber 1</IconText>
       </Card>
+      <Card tone="brand">
+        <BrandMark />
+      </Card>
       <Card>
-        <BrandMark background="light" />
         {(Object.keys(typography) as TextVariant[]).map((variant) => (
           <Text key={variant} variant={variant}>
             {variant} ąčęėįšųūž

@@ -4,7 +4,7 @@ import { ControlPage } from "./ControlPage";
 import { PhonePage } from "./PhonePage";
 import "./preview.css";
 
-const MAXIMUM_PHONE_WIDTH = 700;
+const MAX_PHONE_WIDTH = 700;
 
 // The control page shows this same bundle in a phone-sized iframe, which keeps modals inside it.
-registerRootComponent(window.innerWidth > MAXIMUM_PHONE_WIDTH ? ControlPage : PhonePage);
+registerRootComponent(window.innerWidth > MAX_PHONE_WIDTH ? ControlPage : PhonePage);

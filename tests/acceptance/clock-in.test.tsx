@@ -4,6 +4,7 @@ import * as Haptics from "expo-haptics";
 import { createPhone, launchApp, type Phone, press, setUpServer } from "@/tests/support/app";
 import { addMember, createUnpinnedBusiness } from "@/tests/support/business";
 import { signInMember } from "@/tests/support/member";
+import { dropFirstResponse } from "@/tests/support/steps";
 
 const STAFF = "staff@example.com";
 const server = setUpServer();
@@ -187,20 +188,12 @@ test("a pin moved since the app started is used when the screen opens", async ()
 test("a clock-in whose response is lost is retried and succeeds as the same shift", async () => {
   await openClockScreen();
   await screen.findByText("On site");
-  const send = globalThis.fetch;
-  let clockInCount = 0;
-  const fetchSpy = jest.spyOn(globalThis, "fetch").mockImplementation(async (request) => {
-    const response = await send(request);
-    const isClockIn = (request as Request).url.endsWith("/shifts/clock-in");
-    if (isClockIn && ++clockInCount === 1) throw new TypeError("Network request failed");
-    return response;
-  });
+  const countRequests = dropFirstResponse("/shifts/clock-in");
 
   await press("Clock in");
 
   expect(await screen.findByText("Clocked in at 08:52")).toBeVisible();
-  expect(clockInCount).toBe(2);
-  fetchSpy.mockRestore();
+  expect(countRequests()).toBe(2);
 });
 
 test.each([

@@ -5,7 +5,7 @@ import { openBrowserAsync } from "expo-web-browser";
 import * as commentActions from "@/lib/comments/actions";
 import { createPhone, fillField, launchApp, press, setUpServer } from "@/tests/support/app";
 import { findDemoThread } from "@/tests/support/demo-thread";
-import { waitForTextRemoval } from "@/tests/support/steps";
+import { dropFirstResponse, waitForTextRemoval } from "@/tests/support/steps";
 import { chooseAction, COMPOSER, openThread, sendComment } from "@/tests/support/thread-screen";
 
 jest.mock("expo-web-browser", () => ({ openBrowserAsync: jest.fn(async () => ({})) }));
@@ -49,16 +49,10 @@ test("a conversation survives going offline and a restart, and each comment arri
 
 test("a comment whose response was lost is not posted twice", async () => {
   const { thread } = await openThread(server);
-  const deviceFetch = globalThis.fetch;
-  let postCount = 0;
-  globalThis.fetch = async (input, init) => {
-    const response = await deviceFetch(input, init);
-    if ((input as Request).method === "POST" && ++postCount === 1) throw new TypeError("Lost");
-    return response;
-  };
+  const countRequests = dropFirstResponse("/comments");
   await sendComment("Only once");
 
-  await waitFor(() => expect(postCount).toBe(2));
+  await waitFor(() => expect(countRequests()).toBe(2));
   expect((await thread.listTexts()).slice(4)).toEqual(["Only once"]);
   expect(screen.getAllByText("Only once")).toHaveLength(1);
 });

@@ -45,3 +45,20 @@ export function waitForStoredText(text: string) {
     expect(entries.some(([, value]) => value?.includes(text))).toBe(true);
   });
 }
+
+/**
+ * The first POST to a path that ends in `pathSuffix` reaches the server, but its response is lost.
+ * Returns a function that counts those requests. The next fake device replaces `fetch` again.
+ */
+export function dropFirstResponse(pathSuffix: string) {
+  const deviceFetch = globalThis.fetch;
+  let requestCount = 0;
+  globalThis.fetch = async (input, init) => {
+    const response = await deviceFetch(input, init);
+    const { method, url } = input as Request;
+    const isMatch = method === "POST" && url.endsWith(pathSuffix);
+    if (isMatch && ++requestCount === 1) throw new TypeError("Network request failed");
+    return response;
+  };
+  return () => requestCount;
+}

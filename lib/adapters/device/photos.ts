@@ -4,7 +4,7 @@ import * as ImagePicker from "expo-image-picker";
 import type { LocalPhoto, PhotoResult, PhotosAdapter } from "../types";
 import { deleteTemporaryFile, importFile } from "./local-files";
 
-const MAXIMUM_EDGE_PX = 1600;
+const MAX_EDGE_PX = 1600;
 const JPEG_QUALITY = 0.8;
 
 export const photos: PhotosAdapter = {
@@ -52,10 +52,10 @@ async function storePhoto(sourceUri: string): Promise<LocalPhoto> {
   // The picker's width and height can be 0; the decoded image's are exact and upright.
   let image = await context.renderAsync();
   try {
-    if (Math.max(image.width, image.height) > MAXIMUM_EDGE_PX) {
+    if (Math.max(image.width, image.height) > MAX_EDGE_PX) {
       const original = image;
       const longerEdge = image.width >= image.height ? "width" : "height";
-      image = await context.resize({ [longerEdge]: MAXIMUM_EDGE_PX }).renderAsync();
+      image = await context.resize({ [longerEdge]: MAX_EDGE_PX }).renderAsync();
       original.release();
     }
     const { uri, width, height } = await image.saveAsync({
