@@ -25,7 +25,7 @@ def select_excerpt(query: Query, document: Document) -> Excerpt:
     passage = max(document.passages, key=query.score_passage)
     indexes = _select_block_indexes(query, document, passage)
     # Words of the title are about every step, so they single out none.
-    details = Query([w for w in query.words if not w.get_match_quality(passage.title_terms)])
+    details = query.remove_title_words(passage)
     weights = {
         index: query.compute_matched_weight(terms)
         for index, terms in passage.terms_by_block_index.items()

@@ -2,7 +2,7 @@
 
 A line of a glossary file is one concept:
 
-    English words | Lithuanian roots | name of a broader concept (optional)
+    English words | Lithuanian roots | names of broader concepts (optional)
 
 Entries are separated by commas. An entry of several words is a phrase, written as it is spoken.
 The first English entry names the concept.
@@ -11,6 +11,7 @@ The first English entry names the concept.
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
+from enum import Enum, auto
 from functools import cache, lru_cache
 
 from crewmark.questions.retrieval.lithuanian import RootMatcher
@@ -21,14 +22,27 @@ from crewmark.questions.retrieval.words import (
     stem_word,
 )
 
-# How much a question depends on a word of each file.
-_FILE_WEIGHTS = {
-    "filler": 0.0,
-    "qualifiers": 0.2,
-    "settings": 0.5,
-    "actions": 0.7,
+
+class Category(Enum):
+    """Decides how much a question depends on a word."""
+
+    FILLER = auto()
+    QUALIFIER = auto()
+    SETTING = auto()
+    ACTION = auto()
+    PROBLEM = auto()
+    SUBJECT = auto()
+
+
+_CATEGORIES_BY_FILE_NAME = {
+    "filler": Category.FILLER,
+    "qualifiers": Category.QUALIFIER,
+    "settings": Category.SETTING,
+    "actions": Category.ACTION,
+    "problems": Category.PROBLEM,
     **dict.fromkeys(
-        ("workplace", "safety", "food", "retail", "clinic", "workshop", "cleaning"), 1.0
+        ("workplace", "safety", "food", "retail", "clinic", "workshop", "cleaning"),
+        Category.SUBJECT,
     ),
 }
 
@@ -36,8 +50,8 @@ _FILE_WEIGHTS = {
 @dataclass(frozen=True, eq=False)
 class Concept:
     name: str
-    weight: float
-    broader_name: str | None
+    category: Category
+    broader_names: tuple[str, ...]
     entries: dict[str, list[list[str]]]
 
 
@@ -89,18 +103,18 @@ class Glossary:
 @cache
 def load_glossary() -> Glossary:
     concepts = []
-    for file_name, weight in _FILE_WEIGHTS.items():
+    for file_name, category in _CATEGORIES_BY_FILE_NAME.items():
         lines = (DATA_DIRECTORY / f"{file_name}.txt").read_text(encoding="utf-8").splitlines()
-        concepts += [_parse_concept(line, weight) for line in lines if not line.startswith("#")]
+        concepts += [_parse_concept(line, category) for line in lines if not line.startswith("#")]
     return Glossary(concepts)
 
 
-def _parse_concept(line: str, weight: float) -> Concept:
+def _parse_concept(line: str, category: Category) -> Concept:
     english, lithuanian, *broader = (column.strip() for column in line.split("|"))
     return Concept(
         name=english.split(",")[0],
-        weight=weight,
-        broader_name=broader[0] if broader else None,
+        category=category,
+        broader_names=tuple(broader[0].split(", ")) if broader else (),
         entries={
             "en": [split_words(entry) for entry in english.split(",")],
             "lt": [split_words(entry) for entry in lithuanian.split(",")],

@@ -11,8 +11,8 @@ from crewmark.questions.retrieval.spelling import SpellingCorrector
 from crewmark.questions.retrieval.tokens import tokenize
 from crewmark.questions.retrieval.words import split_words
 
-MINIMUM_ANSWER_SCORE = 1.2
-MINIMUM_LEAD_RATIO = 1.25
+MINIMUM_ANSWER_SCORE = 1.25
+MINIMUM_LEAD_RATIO = 1.45
 MINIMUM_RELATED_SCORE = 0.6
 MAXIMUM_RELATED_COUNT = 3
 

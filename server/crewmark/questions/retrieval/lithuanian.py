@@ -14,9 +14,9 @@ _REFLEXIVE_INFIX = "si"
 _FINAL_CONSONANT_CHANGES = {"t": "ci", "d": "dzi", "g": "k"}
 _SUFFIX_PATTERN = re.compile(
     r"""
-    (?: t | s | st | k | ci | dam | dav )?
+    (?: t | s | st | k | ci | s?da[mv] )?
     (?: [aeiouy]
-      | (?<=[aeiouy]) (?: [cjkmnstv] | ms | nt | nc | ng | sk | sn | st | dam | dav )
+      | (?<=[aeiouy]) (?: [cjkmnstv] | ms | n[cgkst] | s[knt] | n?da[mv] )
       | (?<=e) l
       | (?<=i) z
       | (?<=y) b

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from crewmark.questions.retrieval.glossary import Concept, load_glossary
+from crewmark.questions.retrieval.glossary import Category, Concept, load_glossary
 from crewmark.questions.retrieval.words import is_function_word, split_words, stem_word
 
 _SYNONYM_QUALITY = 0.95
@@ -19,14 +19,13 @@ class Token:
 
     @property
     def is_filler(self) -> bool:
-        return bool(self.concepts) and all(concept.weight == 0 for concept in self.concepts)
+        return {concept.category for concept in self.concepts} == {Category.FILLER}
 
     def get_index_terms(self) -> set[str]:
         terms = {self.stem}
         for concept in self.concepts:
             terms.add(f"concept:{concept.name}")
-            if concept.broader_name:
-                terms.add(f"narrower:{concept.broader_name}")
+            terms.update(f"narrower:{name}" for name in concept.broader_names)
         return terms
 
     def get_query_terms(self) -> dict[str, float]:
@@ -37,8 +36,8 @@ class Token:
         qualities = {}
         for concept in self.concepts:
             qualities[f"narrower:{concept.name}"] = RELATED_QUALITY
-            if concept.broader_name:
-                qualities[f"concept:{concept.broader_name}"] = RELATED_QUALITY
+            for name in concept.broader_names:
+                qualities[f"concept:{name}"] = RELATED_QUALITY
         for concept in self.concepts:
             qualities[f"concept:{concept.name}"] = _SYNONYM_QUALITY
         return {**qualities, self.stem: 1.0}

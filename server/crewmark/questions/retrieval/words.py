@@ -12,7 +12,7 @@ STEMMER_ALGORITHMS = {"en": "english", "lt": "lithuanian"}
 
 _WORD_PATTERN = re.compile(r"[^\W\d_]+|\d+")
 # The glossary has these words in both languages.
-_SYMBOL_WORDS = str.maketrans({"°": " celsius ", "€": " eur ", "%": " percent "})
+_SYMBOL_WORDS = str.maketrans({"°": " celsius ", "%": " percent ", **dict.fromkeys("€£$", " eur ")})
 _COMBINING_MARK_PATTERN = re.compile(r"[\u0300-\u036f]")
 
 

@@ -16,7 +16,7 @@ def test_concept_names_are_unique():
 
 def test_every_broader_concept_exists():
     concepts = load_glossary().concepts
-    broader_names = {concept.broader_name for concept in concepts} - {None}
+    broader_names = {name for concept in concepts for name in concept.broader_names}
     assert broader_names - {concept.name for concept in concepts} == set()
 
 
@@ -31,6 +31,11 @@ def test_lithuanian_forms_share_a_concept_whatever_the_prefix(word):
 )
 def test_the_longest_lithuanian_root_wins(word, expected_name):
     assert find_concept_names(word, "lt") == {expected_name}
+
+
+@pytest.mark.parametrize("word", ["paskambinkite", "skambinsiu", "skambindami"])
+def test_forms_of_a_lithuanian_verb_in_inti_share_its_root(word):
+    assert find_concept_names(word, "lt") == {"call"}
 
 
 def test_a_function_word_is_not_read_as_a_root():

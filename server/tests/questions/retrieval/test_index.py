@@ -43,6 +43,40 @@ def test_another_action_on_the_same_subject_is_only_related():
     assert (result.cited_procedure_id, result.related_procedure_ids) == (None, ["machine"])
 
 
+@pytest.mark.parametrize(
+    ("text", "title", "answering_body", "mentioning_body"),
+    [
+        (
+            "the dishwasher is leaking",
+            "Using the dishwasher",
+            "If it drips, turn off the water.",
+            "Scrape the plates first.",
+        ),
+        (
+            "how much is a helmet",
+            "Helmets",
+            "A helmet costs €30.",
+            "Offer a helmet with each bike.",
+        ),
+        (
+            "where is the extinguisher",
+            "Fire",
+            "The extinguisher hangs by the door.",
+            "Never fight it with an extinguisher.",
+        ),
+        ("when is payday", "Timesheets", "Wages come on Friday.", "Errors delay your wages."),
+    ],
+)
+def test_a_procedure_that_only_mentions_the_subject_is_not_cited(
+    text, title, answering_body, mentioning_body
+):
+    cited_ids = [
+        search(text, {"procedure": (title, body, "en")}).cited_procedure_id
+        for body in (answering_body, mentioning_body)
+    ]
+    assert cited_ids == ["procedure", None]
+
+
 def test_two_equally_good_procedures_are_related_and_neither_is_cited():
     result = search("close the till", {"a": PROCEDURES["till"], "b": PROCEDURES["till"]})
     assert (result.cited_procedure_id, result.related_procedure_ids) == (None, ["a", "b"])
