@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 
 import { ErrorState } from "@/components/ui/ErrorState";
 import { NoAccessState } from "@/components/ui/NoAccessState";
-import { isAccessError } from "@/lib/api/errors";
+import { hasErrorCode, isAccessError } from "@/lib/api/errors";
 import { describeError, getErrorText } from "@/lib/i18n";
 
 type QueryState<Data> = Pick<UseQueryResult<Data>, "data" | "error" | "isFetching" | "isPaused"> & {
@@ -26,6 +26,7 @@ export function QueryBoundary<Data>({
   children,
 }: QueryBoundaryProps<Data>) {
   const { data, error, isFetching, isPaused } = query;
+  if (hasErrorCode(error, "forbidden")) return <NoAccessState />;
   if (isAccessError(error)) return <NoAccessState message={describeError(error)} />;
   if (data !== undefined) return children(data);
   if (!error && !isPaused) return skeleton;

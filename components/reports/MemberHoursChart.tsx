@@ -69,7 +69,7 @@ export function MemberHoursChart({ members, onOpen }: MemberHoursChartProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm, padding: spacing.md },
   pressed: { backgroundColor: colors.pressed },
   body: { flex: 1, gap: spacing.xs },
   line: {

@@ -39,6 +39,12 @@ export function TaskProgressHeader({ title, tasks }: TaskProgressHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  progress: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  bar: { width: 48 },
+  progress: {
+    flexGrow: 1,
+    justifyContent: "flex-end",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  bar: { flexGrow: 1, minWidth: 40, maxWidth: 72 },
 });

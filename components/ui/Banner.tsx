@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 200,
+    flexBasis: 220,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

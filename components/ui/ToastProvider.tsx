@@ -21,8 +21,8 @@ import { Toast, type ToastProps } from "./Toast";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
-/** The height of a composer, which is not a screen's footer. */
-const MIN_CLEARANCE = 68;
+/** Without a footer or a tab bar, a toast still clears a composer. */
+const DEFAULT_CLEARANCE = 68;
 
 type ShowToast = (message: string, options?: Pick<ToastProps, "action">) => void;
 type ToastApi = Record<ToastProps["kind"], ShowToast> & {
@@ -61,7 +61,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const [outletIds, setOutletIds] = useState<string[]>([]);
   const [clearance, setClearance] = useState(0);
   const activeOutletId = outletIds.at(-1);
-  const bottom = Math.max(clearance, insets.bottom + MIN_CLEARANCE) + spacing.sm;
+  const bottom = (clearance || insets.bottom + DEFAULT_CLEARANCE) + spacing.sm;
 
   const api = useMemo(() => {
     const createShow =

@@ -78,7 +78,10 @@ export function formatRelativeDay(
 export function formatDayRange(firstDay: string, lastDay: string, language: string): string {
   const firstText = formatDayWithOptionalYear(firstDay, lastDay, language, "short");
   const lastText = formatDayWithOptionalYear(lastDay, firstDay, language, "short");
-  return firstDay === lastDay ? lastText : `${firstText} – ${lastText}`;
+  if (firstDay === lastDay) return lastText;
+  return firstDay.slice(0, 7) === lastDay.slice(0, 7)
+    ? lastText.replace(/\d+/, (dayNumber) => `${Number(firstDay.slice(8))}–${dayNumber}`)
+    : `${firstText} – ${lastText}`;
 }
 
 /** 24-hour time, "08:52", in both languages. */

@@ -61,7 +61,7 @@ export const texts = {
     voidedMessage: "This shift was voided, so its hours don't count.",
     clockIn: "Clock-in",
     clockOut: "Clock-out",
-    position: "{{distance}} from the pin · ± {{accuracy}}",
+    position: "{{distance}} from the pin · ±\u00A0{{accuracy}}",
     enteredByManager: "Entered by a manager",
     closedAutomatically: "Closed automatically",
     offSite: "Off site. The position wasn't saved.",

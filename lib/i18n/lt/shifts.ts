@@ -67,7 +67,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     voidedMessage: "Ši pamaina anuliuota, jos valandos neįskaitomos.",
     clockIn: "Pradžia",
     clockOut: "Pabaiga",
-    position: "{{distance}} nuo žymeklio · ± {{accuracy}}",
+    position: "{{distance}} nuo žymeklio · ±\u00A0{{accuracy}}",
     enteredByManager: "Įvedė vadovas",
     closedAutomatically: "Baigta automatiškai",
     offSite: "Ne darbo vietoje. Vieta neišsaugota.",

@@ -78,7 +78,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     aPhoto: "nuotraukos",
     notStarted: "Bus galima atlikti nuo {{day}}",
     doneOnTime: "Atlikta laiku",
-    doneLate: "Atlikta pavėlavus {{duration}}",
+    doneLate: "Pavėluota {{duration}}",
     byYou: "Atlikote {{time}}",
     byName: "Atliko {{name}}, {{time}}",
     onBehalfOf: "Atlikta už „{{name}}“",

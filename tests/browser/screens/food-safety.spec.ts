@@ -25,6 +25,7 @@ test("staff log a temperature", async ({ page, t, signIn, device, capture }) => 
     .getByRole("button", { name: t("foodSafety.log.forUnit", { name: "Freezer" }) })
     .click();
   const field = page.getByRole("textbox", { name: t("foodSafety.log.temperature") });
+  await expect(field).toBeFocused();
   await page.keyboard.type("18,5");
   await expect(field).toHaveValue("−18,5");
   await capture("food-safety/log-pass");
