@@ -17,12 +17,13 @@ ResultT = TypeVar("ResultT")
 # SQLite has one writer, and more reader threads only contend for the GIL.
 THREAD_COUNTS = {"sqlite": 1, "postgresql": 4}
 LOCK_TIMEOUT_SECONDS = 10
-PAGE_CACHE_KIB = 32 * 1024
+# With a small page cache, a large transaction writes the same pages many times.
+READ_CACHE_KIB, WRITE_CACHE_KIB = 2 * 1024, 32 * 1024
 # PostgreSQL reports a lost race as serialization_failure, deadlock_detected or unique_violation.
 RETRYABLE_SQL_STATES = ("40001", "40P01", "23505")
 
 
-def create_sqlite_engine(url: URL, begin_statement: str) -> Engine:
+def create_sqlite_engine(url: URL, begin_statement: str, page_cache_kib: int) -> Engine:
     Path(str(url.database)).parent.mkdir(parents=True, exist_ok=True)
     engine = create_engine(
         url,
@@ -37,8 +38,7 @@ def create_sqlite_engine(url: URL, begin_statement: str) -> Engine:
         connection.execute("PRAGMA journal_mode=WAL")
         connection.execute("PRAGMA synchronous=FULL")
         connection.execute("PRAGMA foreign_keys=ON")
-        # The default of 2 MiB makes a large transaction write the same pages many times.
-        connection.execute(f"PRAGMA cache_size=-{PAGE_CACHE_KIB}")
+        connection.execute(f"PRAGMA cache_size=-{page_cache_kib}")
 
     @event.listens_for(engine, "begin")
     def begin_transaction(connection: Connection) -> None:
@@ -71,8 +71,8 @@ class Database:
         url = make_url(database_url)
         backend_name = url.get_backend_name()
         if backend_name == "sqlite":
-            self.read_engine = create_sqlite_engine(url, "BEGIN")
-            self.write_engine = create_sqlite_engine(url, "BEGIN IMMEDIATE")
+            self.read_engine = create_sqlite_engine(url, "BEGIN", READ_CACHE_KIB)
+            self.write_engine = create_sqlite_engine(url, "BEGIN IMMEDIATE", WRITE_CACHE_KIB)
         else:
             self.read_engine = create_postgresql_engine(url, "REPEATABLE READ")
             self.write_engine = create_postgresql_engine(url, "SERIALIZABLE")
