@@ -43,7 +43,7 @@ test("acceptance check 9: an English procedure answers through its Lithuanian ve
   await askQuestion(TILL_QUESTION);
 
   await expectLithuanianTillAnswer();
-  expect(screen.queryByText(/Mašininis vertimas/)).not.toBeOnTheScreen();
+  expect(screen.queryByText(/Automatinis vertimas/)).not.toBeOnTheScreen();
 });
 
 test("acceptance check 9: an English procedure answers through the translator", async () => {
@@ -52,7 +52,7 @@ test("acceptance check 9: an English procedure answers through the translator", 
   await askQuestion(TILL_QUESTION);
 
   await expectLithuanianTillAnswer();
-  expect(screen.getByText(/Mašininis vertimas/)).toBeVisible();
+  expect(screen.getByText(/Automatinis vertimas/)).toBeVisible();
 });
 
 test("an answer that could not be translated has a note in the asker's language", async () => {

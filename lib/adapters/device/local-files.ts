@@ -41,7 +41,7 @@ export function deleteTemporaryFile(uri: string): void {
   try {
     new File(uri).delete();
   } catch (error) {
-    // The system purges the cache directory eventually.
+    // The system purges the cache directory when storage is low.
     console.warn(error);
   }
 }
