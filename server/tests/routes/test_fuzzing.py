@@ -56,7 +56,9 @@ def list_fields(route):
         (item["in"], item["name"], item["schema"]) for item in operation.get("parameters", [])
     ]
     for content in operation.get("requestBody", {}).get("content", {}).values():
-        properties = get_component(content["schema"])["properties"]
+        # An optional body is `anyOf` its schema and null.
+        body_schema = content["schema"].get("anyOf", [content["schema"]])[0]
+        properties = get_component(body_schema)["properties"]
         fields += [("body", name, schema) for name, schema in properties.items() if name != "file"]
     return fields
 
@@ -90,7 +92,7 @@ def test_no_input_causes_a_server_error(route, records):
     def check_request(changes):
         parts = route.build_parts(records)
         for part, name, value in changes:
-            parts[part][name] = encode_value(route, part, value)
+            parts[part] = (parts[part] or {}) | {name: encode_value(route, part, value)}
         response = route.send(caller, parts)
         assert not response.is_server_error, response.text
 
