@@ -6,7 +6,6 @@ import { FieldError } from "@/components/ui/FieldError";
 import { ListRow } from "@/components/ui/ListRow";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { useAssigneeOptions } from "@/hooks/task-planning/use-assignee-options";
-import { useInvites } from "@/hooks/team/use-invites";
 import { useMembers } from "@/hooks/team/use-members";
 import { getAssignmentKey, listAssignees } from "@/lib/task-planning/assignment";
 import type { Assignment } from "@/lib/task-planning/types";
@@ -26,11 +25,7 @@ type AssigneeRowProps = {
 export function AssigneeRow({ value, onChange, error }: AssigneeRowProps) {
   const { t } = useTranslation();
   const membersQuery = useMembers();
-  const invitedRoleTags = useInvites().data?.flatMap((invite) => invite.roleTags) ?? [];
-  const { options, getAssignment, getLabel } = useAssigneeOptions([
-    ...invitedRoleTags,
-    value?.assigneeRoleTag,
-  ]);
+  const { options, getAssignment, getLabel } = useAssigneeOptions([value?.assigneeRoleTag]);
   const [openSheet, setOpenSheet] = useState<"options" | "roleTag" | null>(null);
   const title = t("taskPlanning.assignee.title");
 

@@ -10,7 +10,7 @@ import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { IconButton } from "@/components/ui/IconButton";
 import { TextField } from "@/components/ui/TextField";
-import { useRoleTags } from "@/hooks/team/use-members";
+import { useRoleTags } from "@/hooks/team/use-role-tags";
 import {
   collectRoleTags,
   deduplicateRoleTags,

@@ -26,7 +26,7 @@ export function MachineForm({ kind, member }: { kind: MachineKind; member?: Memb
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const { location, business } = useMembership();
+  const { location, business, isOwner } = useMembership();
   const saveMachine = useSaveMachine(kind, member?.id);
   const isModuleOn = business.enabledModules.includes("temperatureLog");
   const savedLimits = member && getTemperatureLimits(member);
@@ -87,7 +87,12 @@ export function MachineForm({ kind, member }: { kind: MachineKind; member?: Memb
           />
         </RowGroup>
       )}
-      {limits.value && !isModuleOn && <Banner message={t("team.machine.moduleOff")} />}
+      {limits.value && !isModuleOn && (
+        <Banner
+          message={t(isOwner ? "team.machine.moduleOffOwner" : "team.machine.moduleOff")}
+          onPress={isOwner ? () => navigation.navigate("Modules") : undefined}
+        />
+      )}
       {limits.value && (
         <TemperatureLimitsFields
           value={limits.value}

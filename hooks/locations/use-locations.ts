@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { useEnterNewLocation } from "@/hooks/session/use-enter-new-location";
@@ -15,6 +16,22 @@ export function useLocationsOverview() {
     // The location id lets a loss of access or ownership drop this data too.
     queryKey: ["locations-overview", locationId],
     queryFn: async () => (await api.get("/businesses/{business_id}/overview", { params })).items,
+    refetchInterval: MINUTE_MS,
+  });
+}
+
+/** The selected location's set-up state and alerts. It has no data for staff. */
+export function useLocationSummary() {
+  const api = useApi();
+  const { locationId, isManager } = useMembership();
+  const params = { path: { location_id: locationId } };
+  // Being enabled again on focus refetches it, so work done on another screen shows on return.
+  const isFocused = useIsFocused();
+  return useQuery({
+    queryKey: ["location-summary", locationId],
+    queryFn: () => api.get("/locations/{location_id}/summary", { params }),
+    enabled: isManager && isFocused,
+    staleTime: 0,
     refetchInterval: MINUTE_MS,
   });
 }

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useRef } from "react";
 
+import { useAskForPushPermission } from "@/hooks/notifications/use-push-permission";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useApi } from "@/hooks/session/use-session";
 import { mapPageItems, type Pages } from "@/lib/api/pagination";
@@ -22,9 +23,11 @@ function prependQuestion(data: Pages<Question> | undefined, question: Question):
 function useQuestionMutation<Variables>(send: (variables: Variables) => Promise<Question>) {
   const queryClient = useQueryClient();
   const { locationId } = useMembership();
+  const askForPushPermission = useAskForPushPermission();
   return useMutation({
     mutationFn: send,
     onSuccess(question) {
+      if (question.status !== "answered") void askForPushPermission();
       queryClient.setQueryData(questionKeys.detail(locationId, question.id), question);
       queryClient.setQueriesData<Pages<Question>>(
         { queryKey: questionKeys.lists(locationId) },

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { useAskForPushPermission } from "@/hooks/notifications/use-push-permission";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useRefreshLocation } from "@/hooks/session/use-refresh-location";
 import { useApi } from "@/hooks/session/use-session";
@@ -62,6 +63,7 @@ export function useSaveTemplate(templateId?: string) {
   const api = useApi();
   const { locationId } = useMembership();
   const getRequestId = useRequestId();
+  const askForPushPermission = useAskForPushPermission();
   return useMutation({
     mutationFn: (fields: TaskFields) =>
       templateId
@@ -72,6 +74,8 @@ export function useSaveTemplate(templateId?: string) {
         : api.post("/task-templates", {
             body: { ...fields, id: getRequestId(fields), locationId },
           }),
+    // Comments on a task reach its creator.
+    onSuccess: () => void askForPushPermission(),
     // After a refusal too: the assignee or the checklist may be gone.
     onSettled: useRefreshLocation(),
   });

@@ -2,7 +2,6 @@ import { useQuery } from "@tanstack/react-query";
 
 import { useMembership } from "@/hooks/session/use-membership";
 import { useApi } from "@/hooks/session/use-session";
-import { deduplicateRoleTags } from "@/lib/team/role-tags";
 
 export const memberKeys = {
   list: (locationId: string) => ["members", locationId],
@@ -26,10 +25,4 @@ export function useMember(memberId: string) {
     queryKey: memberKeys.detail(locationId, memberId),
     queryFn: () => api.get("/members/{member_id}", { params: { path: { member_id: memberId } } }),
   });
-}
-
-/** The role tags in use at the selected location. Empty until the members have loaded. */
-export function useRoleTags(): string[] {
-  const members = useMembers().data ?? [];
-  return deduplicateRoleTags(members.flatMap((member) => member.roleTags));
 }

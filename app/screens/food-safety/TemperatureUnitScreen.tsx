@@ -20,6 +20,7 @@ import {
   useTemperatureHistory,
   useTemperatureUnits,
 } from "@/hooks/food-safety/use-temperatures";
+import { useMarkRecordRead } from "@/hooks/notifications/use-mark-record-read";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useBusinessDay } from "@/hooks/use-now";
 import type { Reading } from "@/lib/food-safety/readings";
@@ -35,6 +36,7 @@ export function TemperatureUnitScreen({ route }: StaticScreenProps<{ equipmentId
   // Undefined for a deactivated unit, whose history stays readable.
   const unit = useTemperatureUnits().data?.find(({ id }) => id === equipmentId);
   const query = useTemperatureHistory(equipmentId);
+  useMarkRecordRead(equipmentId);
   // Offline, a history that was never opened starts from the readings on the unit's card.
   const logs = query.data ?? (query.isPaused ? unit?.recentLogs : undefined);
   const readings = useReadings(equipmentId, logs ?? []);

@@ -11,6 +11,7 @@ import { Banner } from "@/components/ui/Banner";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useProcedure } from "@/hooks/handbook/use-procedures";
+import { useMarkRecordRead } from "@/hooks/notifications/use-mark-record-read";
 import { useMembership } from "@/hooks/session/use-membership";
 import { isAccessError } from "@/lib/api/errors";
 
@@ -22,6 +23,7 @@ export function ProcedureScreen({ route }: ProcedureScreenProps) {
   const navigation = useNavigation();
   const { isManager, location } = useMembership();
   const query = useProcedure(procedureId);
+  useMarkRecordRead(procedureId);
   const editableProcedure = isManager && !isAccessError(query.error) ? query.data : undefined;
   const openVersion = (code: string) =>
     navigation.navigate("ProcedureVersionEditor", { procedureId, language: code });

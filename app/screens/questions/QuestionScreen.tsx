@@ -11,6 +11,7 @@ import { FormTextField } from "@/components/ui/FormTextField";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useDiscardGuard } from "@/hooks/forms/use-discard-guard";
+import { useMarkRecordRead } from "@/hooks/notifications/use-mark-record-read";
 import { useQuestion } from "@/hooks/questions/use-questions";
 import { useReplyForm } from "@/hooks/questions/use-reply-form";
 import { useMembership } from "@/hooks/session/use-membership";
@@ -23,6 +24,7 @@ export function QuestionScreen({ route }: StaticScreenProps<{ questionId: string
   const form = useReplyForm(route.params.questionId);
   const { discardSheet } = useDiscardGuard(form.isDirty);
   useRefetchOnFocus(query);
+  useMarkRecordRead(route.params.questionId);
 
   const inboxQuestion = isManager && query.data?.status !== "answered" ? query.data : undefined;
   const isOpen = inboxQuestion?.status === "escalated";

@@ -13,6 +13,7 @@ import { ReasonSheet } from "@/components/ui/ReasonSheet";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { useToast } from "@/components/ui/ToastProvider";
+import { useMarkRecordRead } from "@/hooks/notifications/use-mark-record-read";
 import { useMembershipAt } from "@/hooks/session/use-membership";
 import { useSaveShiftNote } from "@/hooks/shifts/use-shift-changes";
 import { useShift } from "@/hooks/shifts/use-shifts";
@@ -24,6 +25,7 @@ export function ShiftDetailScreen({ route }: StaticScreenProps<{ shiftId: string
   const { t } = useTranslation();
   const toast = useToast();
   const query = useShift(route.params.shiftId);
+  useMarkRecordRead(route.params.shiftId);
   const saveNote = useSaveShiftNote(route.params.shiftId);
   const shift = query.data;
   const { id: membershipId, role, location } = useMembershipAt(shift?.locationId);

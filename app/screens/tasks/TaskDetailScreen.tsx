@@ -6,12 +6,14 @@ import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { TaskDetail } from "@/components/tasks/TaskDetail";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { useMarkRecordRead } from "@/hooks/notifications/use-mark-record-read";
 import { useTask } from "@/hooks/tasks/use-task";
 import { isAccessError } from "@/lib/api/errors";
 
 export function TaskDetailScreen({ route }: StaticScreenProps<{ taskId: string }>) {
   const { t } = useTranslation();
   const query = useTask(route.params.taskId, { poll: true });
+  useMarkRecordRead(route.params.taskId);
 
   if (query.data && !isAccessError(query.error)) {
     return <TaskDetail key={query.data.id} task={query.data} onRefresh={query.refetch} />;

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { ShiftStatusSection } from "@/components/clock/ShiftStatusSection";
+import { LocationAlerts } from "@/components/locations/LocationAlerts";
+import { SetupSteps } from "@/components/locations/SetupSteps";
 import { LocationHeader } from "@/components/navigation/LocationHeader";
 import { QueryBoundary } from "@/components/query/QueryBoundary";
 import { ClosedDayBanner } from "@/components/tasks/ClosedDayBanner";
@@ -15,6 +17,7 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { usePrefetchTemperatureUnits } from "@/hooks/food-safety/use-temperatures";
+import { useLocationSummary } from "@/hooks/locations/use-locations";
 import { useMembership } from "@/hooks/session/use-membership";
 import { useDayTasks, usePrefetchTomorrow } from "@/hooks/tasks/use-day-tasks";
 import { useOverdueGroups } from "@/hooks/tasks/use-overdue-tasks";
@@ -22,6 +25,7 @@ import { usePrefetchThreads } from "@/hooks/tasks/use-prefetch-threads";
 import { useResumeProofCapture } from "@/hooks/tasks/use-proof-capture";
 import { useBusinessDay } from "@/hooks/use-now";
 import { formatDay } from "@/lib/format";
+import { getSetupSteps } from "@/lib/location-setup";
 import { createLocationFilter } from "@/lib/query/query-client";
 import { getProgress } from "@/lib/tasks/rules";
 import { spacing } from "@/lib/theme";
@@ -41,7 +45,8 @@ export function TodayScreen() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const queryClient = useQueryClient();
-  const { locationId, isManager } = useMembership();
+  const membership = useMembership();
+  const { locationId, isManager } = membership;
   const { width } = useWindowDimensions();
   const today = useBusinessDay();
   const dayQuery = useDayTasks(today);
@@ -49,6 +54,8 @@ export function TodayScreen() {
   const tasks = dayQuery.data?.items ?? [];
   const ownTasks = tasks.filter((task) => task.isOwn);
   const teamProgress = getProgress(tasks);
+  const summary = useLocationSummary().data;
+  const setupSteps = summary && getSetupSteps(summary, membership);
 
   usePrefetchTomorrow();
   usePrefetchThreads(ownTasks);
@@ -58,14 +65,18 @@ export function TodayScreen() {
   const header = (
     <View style={styles.header}>
       <ShiftStatusSection />
+      {summary && <LocationAlerts summary={summary} />}
+      {setupSteps && <SetupSteps steps={setupSteps} />}
       <QueryBoundary compact query={dayQuery} skeleton={<Skeleton shape="cards" />}>
         {({ closedReason }) => (
           <>
             <ClosedDayBanner reason={closedReason} />
-            <TodaySummary
-              tasks={ownTasks}
-              onAddTask={isManager ? () => navigation.navigate("TaskEditor", {}) : undefined}
-            />
+            {(ownTasks.length > 0 || !setupSteps) && (
+              <TodaySummary
+                tasks={ownTasks}
+                onAddTask={isManager ? () => navigation.navigate("TaskEditor", {}) : undefined}
+              />
+            )}
           </>
         )}
       </QueryBoundary>

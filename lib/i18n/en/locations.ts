@@ -18,6 +18,14 @@ export const texts = {
     openQuestionCount_one: "{{count}} open question",
     openQuestionCount_other: "{{count}} open questions",
   },
+  setup: {
+    title: "Get set up",
+    done: "Done",
+    pin: { title: "Set the pin", hint: "So that people can clock in" },
+    team: { title: "Invite your team", hint: "By email or with a code" },
+    task: { title: "Plan a task", hint: "Once, or on a schedule" },
+  },
+  accessLost: "You no longer have access to {{location}}.",
   add: {
     title: "Add a location",
     nameHint: "It gets its own team, tasks and records.",

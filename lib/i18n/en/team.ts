@@ -122,6 +122,7 @@ export const texts = {
     logTemperature: "Log its temperature",
     logTemperatureHint: "A reading outside the limits alerts the managers.",
     moduleOff: "The temperature log is off. An owner can switch it on in Modules.",
+    moduleOffOwner: "The temperature log is off. Switch it on in Modules.",
     fridge: "Fridge",
     freezer: "Freezer",
     minimum: "Lowest",

@@ -31,6 +31,14 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     openQuestionCount_many: "{{count}} neatsakyto klausimo",
     openQuestionCount_other: "{{count}} neatsakytų klausimų",
   },
+  setup: {
+    title: "Pirmieji žingsniai",
+    done: "Atlikta",
+    pin: { title: "Pažymėkite vietą", hint: "Kad būtų galima pradėti pamainą" },
+    team: { title: "Pakvieskite komandą", hint: "El. paštu arba kodu" },
+    task: { title: "Suplanuokite užduotį", hint: "Vienkartinę arba pasikartojančią" },
+  },
+  accessLost: "Nebeturite prieigos prie padalinio „{{location}}“.",
   add: {
     title: "Pridėti padalinį",
     nameHint: "Jis turės savo komandą, užduotis ir įrašus.",

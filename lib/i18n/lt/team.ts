@@ -128,6 +128,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     logTemperature: "Matuoti temperatūrą",
     logTemperatureHint: "Apie nukrypimus pranešime vadovams.",
     moduleOff: "Temperatūros žurnalas išjungtas. Savininkas gali jį įjungti skiltyje „Moduliai“.",
+    moduleOffOwner: "Temperatūros žurnalas išjungtas. Įjunkite jį skiltyje „Moduliai“.",
     fridge: "Šaldytuvas",
     freezer: "Šaldiklis",
     minimum: "Žemiausia",

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from crewmark.businesses import overview, plans, service
+from crewmark.businesses import overview, plans, service, summary
 from crewmark.businesses.schemas import (
     BusinessCreate,
     BusinessResponse,
@@ -10,6 +10,7 @@ from crewmark.businesses.schemas import (
     LocationCreate,
     LocationOverview,
     LocationResponse,
+    LocationSummary,
     LocationUpdate,
     PlanUsage,
 )
@@ -58,6 +59,11 @@ async def get_overview(business_id: Id, runner: UserRunner) -> Page[LocationOver
 @router.post("/locations", status_code=201)
 async def create_location(body: LocationCreate, runner: UserRunner) -> LocationResponse:
     return await runner.write(service.create_location, body)
+
+
+@router.get("/locations/{location_id}/summary")
+async def get_location_summary(location_id: Id, runner: UserRunner) -> LocationSummary:
+    return await runner.read(summary.get_location_summary, location_id)
 
 
 @router.patch("/locations/{location_id}")

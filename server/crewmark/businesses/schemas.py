@@ -84,6 +84,14 @@ class PlanUsage(ApiModel):
     active_people_count: int
 
 
+class LocationSummary(ApiModel):
+    has_team: bool = Field(description="Another person has joined, or an invite is pending.")
+    has_any_template: bool
+    review_shift_count: int
+    temperature_fail_count: int
+    open_question_count: int
+
+
 class LocationOverview(ApiModel):
     location_id: str
     name: str

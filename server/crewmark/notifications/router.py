@@ -6,6 +6,7 @@ from crewmark.notifications import service
 from crewmark.notifications.schemas import (
     DeviceRegistration,
     NotificationResponse,
+    ReadQuery,
     UnreadCountResponse,
 )
 from crewmark.pagination import Page, PageQuery
@@ -28,8 +29,10 @@ async def count_unread_notifications(runner: UserRunner) -> UnreadCountResponse:
 
 
 @router.put("/notifications/read", status_code=204)
-async def mark_all_notifications_read(runner: UserRunner) -> None:
-    await runner.write(service.mark_all_read)
+async def mark_all_notifications_read(
+    query: Annotated[ReadQuery, Query()], runner: UserRunner
+) -> None:
+    await runner.write(service.mark_all_read, query.record_id)
 
 
 @router.put("/notifications/{notification_id}/read", status_code=204)

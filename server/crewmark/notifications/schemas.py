@@ -4,7 +4,7 @@ from typing import Annotated
 from pydantic import Field
 
 from crewmark.notifications.models import DevicePlatform, NotificationKind
-from crewmark.schemas import ApiModel, Text
+from crewmark.schemas import ApiModel, Id, Text
 
 
 class NotificationResponse(ApiModel):
@@ -18,6 +18,13 @@ class NotificationResponse(ApiModel):
     target_id: str | None
     created_at: datetime
     read_at: datetime | None
+
+
+class ReadQuery(ApiModel):
+    record_id: Id | None = Field(
+        default=None,
+        description="Limits the change to one task, shift, unit, question or procedure.",
+    )
 
 
 class UnreadCountResponse(ApiModel):

@@ -77,12 +77,17 @@ def mark_read(context: RequestContext, notification_id: str) -> None:
     notification.read_at = notification.read_at or context.now
 
 
-def mark_all_read(context: RequestContext) -> None:
-    context.session.execute(
+def mark_all_read(context: RequestContext, record_id: str | None) -> None:
+    statement = (
         update(Notification)
         .where(Notification.user_id == context.user.id, Notification.read_at.is_(None))
         .values(read_at=context.now)
     )
+    if record_id:
+        # A comment's target_id is the comment, so opening its task leaves it unread.
+        subject_id = func.coalesce(Notification.target_id, Notification.task_id)
+        statement = statement.where(subject_id == record_id)
+    context.session.execute(statement)
 
 
 def register_device(context: RequestContext, request: DeviceRegistration) -> None:

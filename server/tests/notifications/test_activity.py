@@ -54,6 +54,20 @@ def test_marking_all_read_clears_the_unread_count(staff, mention_staff):
     assert get_unread_count(staff) == 0
 
 
+def test_marking_a_task_read_leaves_its_comments_and_other_tasks_unread(site, owner, staff):
+    task_id = create_task(site, title="Opened")
+    create_task(site, title="Other")
+    create_comment(owner, task_id, "Hello")
+
+    staff.put("/notifications/read", params={"recordId": task_id})
+
+    items = list_activity(staff)["items"]
+    assert len(items) == 3
+    assert [(item["kind"], item["subject"]) for item in items if item["readAt"]] == [
+        ("taskAssigned", "Opened")
+    ]
+
+
 def test_another_users_notification_cannot_be_marked(owner, staff, mention_staff):
     mention_staff()
     response = owner.put(f"/notifications/{list_activity(staff)['items'][0]['id']}/read")

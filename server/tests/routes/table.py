@@ -58,6 +58,7 @@ ROUTES = [
     Route("GET /businesses/{business_id}/usage", BUSINESS_MANAGER),
     Route("GET /businesses/{business_id}/overview", OWNER),
     Route("POST /locations", OWNER, NEW_LOCATION | {"businessId": Ref("business_id")}),
+    Route("GET /locations/{location_id}/summary", MANAGER),
     Route("PATCH /locations/{location_id}", OWNER, {"radiusM": 200}),
     # Team
     Route("GET /members", MEMBER, query=LOCATION),

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { createUnpinnedBusiness } from "@/tests/support/business";
 import { signInManager } from "@/tests/support/member";
 
 import { expect, test } from "../support";
@@ -28,6 +29,14 @@ test("Today for a manager", async ({ page, t, signIn, capture }) => {
   await signIn("manager@example.com");
   await expect(page.getByText(t("tasks.today.teamTasks"))).toBeVisible();
   await capture("tasks/today-manager");
+});
+
+test("Today at a new location", async ({ page, t, signIn, server, capture }) => {
+  const owner = await createUnpinnedBusiness(server, "nida@example.com");
+  await owner.createTemplate("Feed the starter", { assigneeRoleTag: "Baker" });
+  await signIn("nida@example.com");
+  await expect(page.getByText(t("locations.setup.title"))).toBeVisible();
+  await capture("tasks/today-setup");
 });
 
 test("Today without tasks", async ({ page, t, signIn, network, capture }) => {
