@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useRef } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, type TextInput } from "react-native";
+import { Platform, ScrollView, StyleSheet, type TextInput } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -70,6 +70,7 @@ export function LogTemperatureSheet({ unit, onSave, ...sheetProps }: LogTemperat
       <TemperatureField
         large
         ref={inputRef}
+        autoFocus={Platform.OS !== "android"}
         label={t("foodSafety.log.temperature")}
         value={field.value}
         onChangeText={field.onChange}

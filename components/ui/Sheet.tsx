@@ -22,7 +22,7 @@ export type SheetProps = {
   onClose: () => void;
   /** Called once the sheet is gone. Only then can iOS present a camera, a share dialog or another sheet. */
   onDismissed?: () => void;
-  /** Use it instead of `autoFocus`, which opens no keyboard in a modal on Android. */
+  /** Focused once the sheet is shown. On Android, `autoFocus` opens no keyboard in a modal. */
   initialFocusRef?: RefObject<TextInput | null>;
   title?: string;
   subtitle?: string;
