@@ -46,7 +46,7 @@ export function MachineForm({ kind, member }: { kind: MachineKind; member?: Memb
   const limitErrors = formState.errors.limits;
   const { discardSheet, allowLeave } = useDiscardGuard(formState.isDirty);
 
-  const save = handleSubmit((values) =>
+  const submitForm = handleSubmit((values) =>
     saveMachine.mutate(values, {
       onSuccess() {
         toast.success(t("common.saved"));
@@ -66,7 +66,9 @@ export function MachineForm({ kind, member }: { kind: MachineKind; member?: Memb
           subtitle={location.name}
         />
       }
-      footer={<Button label={t("common.save")} loading={saveMachine.isPending} onPress={save} />}
+      footer={
+        <Button label={t("common.save")} loading={saveMachine.isPending} onPress={submitForm} />
+      }
     >
       <FormTextField
         control={control}

@@ -19,7 +19,7 @@ export function useReplyForm(questionId: string) {
     resolver: zodResolver(z.object({ text: createRequiredTextSchema(MAX_REPLY_LENGTH) })),
   });
 
-  const send = handleSubmit(({ text }) =>
+  const sendReply = handleSubmit(({ text }) =>
     reply.mutate(text, {
       onSuccess({ askerName }) {
         reset();
@@ -29,5 +29,5 @@ export function useReplyForm(questionId: string) {
     }),
   );
 
-  return { control, isDirty: formState.isDirty, isSending: reply.isPending, send };
+  return { control, isDirty: formState.isDirty, isSending: reply.isPending, sendReply };
 }

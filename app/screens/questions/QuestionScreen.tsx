@@ -44,7 +44,7 @@ export function QuestionScreen({ route }: StaticScreenProps<{ questionId: string
       icon="send"
       label={t("questions.reply.send")}
       loading={form.isSending}
-      onPress={form.send}
+      onPress={form.sendReply}
     />
   ) : (
     inboxQuestion && <SaveAsProcedureButton question={inboxQuestion} />
