@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { DetailHeader } from "@/components/navigation/DetailHeader";
 import { Banner } from "@/components/ui/Banner";
@@ -22,6 +23,7 @@ import { useBusinessDay } from "@/hooks/use-now";
 import { addDays } from "@/lib/business-day";
 import { taskFormSchema, type TaskFormValues } from "@/lib/task-planning/task-form";
 import type { Recurrence, TaskTemplate } from "@/lib/task-planning/types";
+import { sizes } from "@/lib/theme";
 
 import { AssigneeRow } from "./AssigneeRow";
 import { CheckKindField } from "./CheckKindField";
@@ -121,6 +123,7 @@ export function TaskForm({ defaultValues, template, createdChecklistId }: TaskFo
         label={t("taskPlanning.editor.description")}
         placeholder={t("taskPlanning.editor.descriptionPlaceholder")}
         multiline
+        inputStyle={styles.description}
       />
       <RowGroup>
         <AssigneeRow
@@ -159,3 +162,8 @@ export function TaskForm({ defaultValues, template, createdChecklistId }: TaskFo
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // It starts at one line and grows, so that the repeat controls show without scrolling.
+  description: { minHeight: sizes.touchTarget },
+});
