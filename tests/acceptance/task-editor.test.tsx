@@ -161,7 +161,7 @@ test("editing a daily task that is already due previews it from tomorrow", async
 test("the check kind is not offered while its modules are off", async () => {
   await createBusiness(await server.signIn("ona@example.com", "Ona Baker"));
   await launchApp(server, "ona@example.com");
-  await press("Add a task");
+  await press(/Plan a task/);
   await screen.findByText("Photo required");
 
   expect(screen.queryByText("Record as")).not.toBeOnTheScreen();
