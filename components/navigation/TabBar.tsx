@@ -28,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
       collapsable={false}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}
+      style={styles.bar}
     >
       {state.routes.map((route, index) => {
         const name = route.name as keyof typeof TAB_ICONS;
@@ -44,7 +44,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
               navigation.navigate(name);
             }}
-            style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
+            style={({ pressed }) => [
+              styles.tab,
+              { marginBottom: Math.max(insets.bottom, spacing.xs) },
+              pressed && styles.pressed,
+            ]}
           >
             <Icon name={TAB_ICONS[name]} size={22} tone={tone} />
             <Text

@@ -96,11 +96,12 @@ export function Screen({
         <View style={[styles.body, bodyStyle]}>{children}</View>
       )}
       {footer ? (
-        <KeyboardStickyView enabled={scroll} offset={{ opened: tabBarHeight ?? insets.bottom }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-          >
+        <KeyboardStickyView
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          enabled={scroll}
+          offset={{ opened: tabBarHeight ?? insets.bottom }}
+        >
+          <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
             {footerHint && footerHint.position !== "below" && <Hint {...footerHint} />}
             {footer}
             {footerHint?.position === "below" && <Hint {...footerHint} />}
