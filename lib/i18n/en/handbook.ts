@@ -107,7 +107,7 @@ export const texts = {
   document: {
     start: "Upload a document",
     startHint: "Word, PDF or text",
-    title: "Document to draft",
+    title: "Draft from a document",
     processing: "Reading the document",
     failed: "Couldn't make a draft",
     chooseAnother: "Choose another file",

@@ -45,7 +45,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   },
   editor: {
     newTitle: "Nauja instrukcija",
-    editTitle: "Keisti instrukciją",
+    editTitle: "Redaguoti instrukciją",
     write: "Tekstas",
     preview: "Peržiūra",
     original: "Originalas",
@@ -76,7 +76,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   },
   conflict: {
     title: "Jau išsaugotas naujesnis tekstas",
-    message: "Žemiau – abu tekstai. Pasirinkite, ką palikti.",
+    message: "Pasirinkite, kurį tekstą palikti.",
     yourText: "Jūsų tekstas",
     combine: "Sujungti abu tekstus",
     theirs: "Palikti kolegos",
@@ -107,7 +107,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
   },
   import: {
     uploading: "Įkeliama",
-    stayHint: "Neuždarykite šio lango, kol failas bus įkeltas.",
+    stayHint: "Neuždarykite šio lango, kol failas įkeliamas.",
     leaveHint: "Šį langą galite uždaryti. Juodraštį rasite žinyne.",
   },
   document: {
@@ -134,7 +134,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     level: "Mikrofono garso lygis",
     play: "Paleisti įrašą",
     pause: "Pristabdyti",
-    position: "Įrašo vieta",
+    position: "Perklausos eiga",
     limitReached: "Praėjus 5 minutėms įrašymas sustabdytas.",
     failed: "Įrašyti nepavyko. Gali būti, kad mikrofoną naudoja kita programėlė.",
     playFailed: "Įrašo paleisti nepavyko. Bandykite dar kartą.",
@@ -154,7 +154,7 @@ export const texts: LithuanianCatalog<typeof english.texts> = {
     },
     noEngine: {
       title: "Perklausykite ir užrašykite žingsnius",
-      message: "Jūsų serveryje nėra šios kalbos atpažinimo.",
+      message: "Šios kalbos jūsų serveris neatpažįsta.",
     },
     noSpeech: {
       title: "Žodžių atpažinti nepavyko",
@@ -182,7 +182,7 @@ export const errors: LithuanianCatalog<typeof english.errors> = {
   document_damaged: "Failas sugadintas. Atidarykite jį kompiuteryje ir išsaugokite iš naujo.",
   document_empty: "Šiame dokumente nėra teksto.",
   document_too_many_pages: "Dokumente daugiau nei 200 puslapių. Padalykite jį į mažesnius.",
-  document_too_long: "Dokumente daugiau nei 200 000 ženklų. Padalykite jį į mažesnius.",
+  document_too_long: "Dokumente daugiau nei 200 000 simbolių. Padalykite jį į mažesnius.",
   document_expands_too_large:
     "Išskleistas dokumentas viršija 100 MB. Pašalinkite paveikslėlius arba jį padalykite.",
   document_too_complex: "Dokumentas per sudėtingas. Padalykite jį arba išsaugokite kaip tekstą.",
