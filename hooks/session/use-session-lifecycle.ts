@@ -18,11 +18,11 @@ export function useSessionLifecycle(session: Session): void {
       focusManager.setFocused(status === "active");
       if (status === "active") void session.synchronizeCredentials();
     });
-    void session.restore();
+    const restoration = session.restore();
     return () => {
       unsubscribeFromNetwork();
       appStateSubscription.remove();
-      void session.close();
+      void restoration.then(session.close);
     };
   }, [network, session]);
 }

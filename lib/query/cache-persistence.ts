@@ -1,10 +1,9 @@
-import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import type { Query, QueryClient } from "@tanstack/react-query";
 import {
   type PersistedClient,
+  type Persister,
   persistQueryClientRestore,
   persistQueryClientSave,
-  persistQueryClientSubscribe,
 } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
 
@@ -20,7 +19,7 @@ declare module "@tanstack/react-query" {
 
 export const CACHE_STORAGE_KEY = "query-cache";
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
-const SAVE_INTERVAL_MS = 1000;
+const SAVE_DELAY_MS = 1000;
 /** Android cannot read a value over 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
 export const MAX_CACHE_LENGTH = 600_000;
 
@@ -53,35 +52,46 @@ function shouldDehydrateQuery({ meta, state }: Query): boolean {
   );
 }
 
+/** The library's own persister throttles by `Date.now`, and stalls if the phone's clock goes back. */
+function createPersister(storage: UserStorage): Persister {
+  return {
+    persistClient: (client) => storage.setItem(CACHE_STORAGE_KEY, serializeCache(client)),
+    removeClient: () => storage.removeItem(CACHE_STORAGE_KEY),
+    async restoreClient() {
+      const value = await storage.getItem(CACHE_STORAGE_KEY);
+      return value ? JSON.parse(value) : undefined;
+    },
+  };
+}
+
 /** Restores the user's cache into `queryClient`, and saves every later change. */
 export async function persistCache(queryClient: QueryClient, storage: UserStorage) {
-  let isStopped = false;
-  // A throttled save can still arrive after `stop`, when the cache may have been deleted.
-  const setItem = (key: string, value: string) => isStopped || storage.setItem(key, value);
-  const createOptions = (throttleTime: number) => ({
+  const options = {
     queryClient,
-    persister: createAsyncStoragePersister({
-      storage: { ...storage, setItem },
-      key: CACHE_STORAGE_KEY,
-      serialize: serializeCache,
-      throttleTime,
-    }),
+    persister: createPersister(storage),
     // Another version of the app may expect other shapes.
     buster: Constants.expoConfig?.version,
     maxAge: CACHE_LIFETIME_MS,
     dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
-  });
+  };
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function saveNow() {
+    clearTimeout(saveTimer);
+    saveTimer = undefined;
+    return persistQueryClientSave(options).catch(console.warn);
+  }
 
   // The library discards an unreadable cache before it rethrows.
-  await persistQueryClientRestore(createOptions(0)).catch(console.warn);
-  const unsubscribe = persistQueryClientSubscribe(createOptions(SAVE_INTERVAL_MS));
-  const saveNow = () => persistQueryClientSave(createOptions(0));
+  await persistQueryClientRestore(options).catch(console.warn);
+  const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+    if (type === "updated" || type === "removed") saveTimer ??= setTimeout(saveNow, SAVE_DELAY_MS);
+  });
   return {
     saveNow,
-    async saveAndStop() {
+    saveAndStop() {
       unsubscribe();
-      await saveNow();
-      isStopped = true;
+      return saveNow();
     },
   };
 }

@@ -1,6 +1,6 @@
 /** Runs the real App, on a fake device, against a real server. */
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { cleanupAsync, fireEvent, renderAsync, screen } from "@testing-library/react-native";
+import { cleanupAsync, fireEvent, renderAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { App } from "@/app/App";
 import { createFakeAdapters } from "@/dev/adapters";
@@ -55,10 +55,10 @@ export async function launchApp(server: TestServer, email?: string, options?: Ph
 
 /** Waits for an enabled control and presses it. Of several, the last is on top, as in a sheet. */
 export async function press(name: string | RegExp, role: Role = "button") {
-  const controls = await screen.findAllByRole(role, { name, disabled: false });
-  fireEvent.press(controls.at(-1)!);
+  // Found and pressed in one tick: a list can recycle the row in between.
+  await waitFor(() => fireEvent.press(screen.getAllByRole(role, { name, disabled: false }).at(-1)!));
 }
 
 export async function fillField(label: string | RegExp, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await waitFor(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
