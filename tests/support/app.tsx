@@ -1,6 +1,12 @@
 /** Runs the real App, on a fake device, against a real server. */
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { cleanupAsync, fireEvent, renderAsync, screen, waitFor } from "@testing-library/react-native";
+import {
+  cleanupAsync,
+  fireEvent,
+  renderAsync,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 
 import { App } from "@/app/App";
 import { createFakeAdapters } from "@/dev/adapters";
@@ -56,7 +62,9 @@ export async function launchApp(server: TestServer, email?: string, options?: Ph
 /** Waits for an enabled control and presses it. Of several, the last is on top, as in a sheet. */
 export async function press(name: string | RegExp, role: Role = "button") {
   // Found and pressed in one tick: a list can recycle the row in between.
-  await waitFor(() => fireEvent.press(screen.getAllByRole(role, { name, disabled: false }).at(-1)!));
+  await waitFor(() =>
+    fireEvent.press(screen.getAllByRole(role, { name, disabled: false }).at(-1)!),
+  );
 }
 
 export async function fillField(label: string | RegExp, text: string) {
