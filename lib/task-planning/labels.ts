@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 
-import { formatDayWithOptionalYear , formatRelativeDay, formatWeekday } from "@/lib/format";
+import { formatDayWithOptionalYear, formatRelativeDay, formatWeekday } from "@/lib/format";
 
 import type { Schedule } from "./types";
 

@@ -142,6 +142,7 @@ test("a reply saved as a procedure opens as a draft", async () => {
 test("a translation request opens the editor of that version", async () => {
   await openInbox();
   await press(/^Giving a refund/);
+  await screen.findByRole("button", { name: "Save version" });
 
-  expect(await screen.findByText("Version: Lietuvių")).toBeVisible();
+  expect(screen.getByText("Version: Lietuvių")).toBeVisible();
 });
