@@ -1,16 +1,19 @@
 import { screen } from "@testing-library/react-native";
 
+import { HOUR_MS, MINUTE_MS } from "@/lib/time-zone";
 import { createPhone, fillField, press, setUpServer } from "@/tests/support/app";
 import { signInMember } from "@/tests/support/member";
 
 const STAFF = "staff@example.com";
+/** The extra seconds cover the timer's rounding, and leave most of the minute for the test. */
+const WORKED_MS = 2 * HOUR_MS + 14 * MINUTE_MS + 6000;
 const server = setUpServer();
 
 /** Returns a phone that is not yet launched, of a member who clocked in 2 h 14 min ago. */
 async function arrangeOpenShift() {
   const member = await signInMember(server, STAFF);
-  await member.clockIn();
-  await server.setClock("2027-01-11T09:06:30Z");
+  const { clockInAt } = await member.clockIn();
+  await server.setClock(new Date(Date.parse(clockInAt) + WORKED_MS).toISOString());
   const getShift = async () => (await member.listShifts("2027-01-11"))[0];
   return { ...(await createPhone(server, STAFF)), getShift };
 }
@@ -21,7 +24,7 @@ test("clock-out shows the server's time worked and the unfinished tasks", async 
   await press("Clock out");
 
   expect(await screen.findByText("On site")).toBeVisible();
-  expect(screen.getByText(/^2 h 1[45] min$/)).toBeVisible();
+  expect(screen.getByText("2 h 14 min")).toBeVisible();
   expect(await screen.findByRole("button", { name: /Open the espresso bar/ })).toBeVisible();
   await press("Clock out");
 
